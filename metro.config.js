@@ -1,11 +1,9 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const escapeRegExp = require('lodash/escapeRegExp');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const serverDirectory = path.join(__dirname, 'server', path.sep);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: [new RegExp(`^${escapeRegExp(serverDirectory)}`)] },
+});
