@@ -1,0 +1,13 @@
+#!/bin/sh
+# Xcode build phase. Fails a release build that has no HTTPS server address.
+set -eu
+
+[ "$CONFIGURATION" = "Release" ] || exit 0
+
+cd "$SRCROOT/.."
+env_file="${ENVFILE:-.env}"
+
+if ! grep -Eqs "^(export +)?API_BASE_URL *= *[\"']?https://" "$env_file"; then
+  echo "error: A release build needs an https:// URL as API_BASE_URL in $env_file." >&2
+  exit 1
+fi

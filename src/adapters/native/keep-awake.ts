@@ -1,0 +1,4 @@
+import { activateKeepAwake } from '@sayem314/react-native-keep-awake';
+import type { KeepAwake } from '../types';
+
+export const keepAwake: KeepAwake = { activate: activateKeepAwake };
