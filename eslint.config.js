@@ -66,7 +66,7 @@ module.exports = [
       '**/*.generated.ts',
     ],
   },
-  // The project has no Flow code, and the Flow plugin does not support ESLint 9.
+  // The project has no Flow code, so JavaScript files use the default parser.
   ...reactNativeConfig.filter(config => !config.plugins?.['ft-flow']),
   { rules: { 'no-void': ['error', { allowAsStatement: true }] } },
   {
