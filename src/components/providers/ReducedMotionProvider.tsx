@@ -1,0 +1,25 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { ReducedMotionContext } from '../../hooks/useReducedMotion';
+
+/** The setting is read asynchronously, so it is read at start-up, before any animation needs it. */
+export function ReducedMotionProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const [isReduced, setIsReduced] = useState(false);
+
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsReduced,
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ReducedMotionContext value={isReduced}>{children}</ReducedMotionContext>
+  );
+}

@@ -1,0 +1,34 @@
+import debounce from 'lodash/debounce';
+import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
+
+/** Restarts the nearest idle timeout. Sheets, dialogs and text fields call it. */
+export const ActivityContext = createContext<() => void>(() => {});
+
+export function useActivityReporter(): () => void {
+  return useContext(ActivityContext);
+}
+
+/**
+ * Calls `onIdle` once `timeoutMs` have passed since mounting or since the last
+ * call of the returned function.
+ */
+export function useIdleTimeout(
+  timeoutMs: number,
+  onIdle: () => void,
+): () => void {
+  const onIdleRef = useRef(onIdle);
+  useEffect(() => {
+    onIdleRef.current = onIdle;
+  });
+
+  const restartTimeout = useMemo(
+    () => debounce(() => onIdleRef.current(), timeoutMs),
+    [timeoutMs],
+  );
+  useEffect(() => {
+    restartTimeout();
+    return restartTimeout.cancel;
+  }, [restartTimeout]);
+
+  return restartTimeout;
+}
