@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { TabHeader } from '../../components/layout/TabHeader';
+
+export function SettingsTab(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScreenFrame isInTab>
+      <TabHeader title={t('common.tabs.settings')} />
+    </ScreenFrame>
+  );
+}
