@@ -26,4 +26,8 @@ async function checkBundles(): Promise<void> {
   }
 }
 
-void checkBundles();
+checkBundles().catch((error: Error) => {
+  // The message includes the standard error of Metro or hermesc.
+  console.error(error.message);
+  process.exitCode = 1;
+});
