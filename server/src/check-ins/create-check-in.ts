@@ -1,0 +1,122 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { Response } from 'express';
+import type { Executor } from '../db/database.js';
+import { checkIns, students } from '../db/schema.js';
+import { ApiError, createNotFoundError } from '../http/api-error.js';
+import { formatSessionId, type SessionKey } from '../sessions/session-id.js';
+import {
+  convertToCheckIn,
+  findCheckInRow,
+  type CheckInRow,
+} from './check-in-queries.js';
+import type { CheckIn, CheckInReply } from './check-in-schemas.js';
+
+export interface NewCheckIn extends Pick<
+  CheckInRow,
+  | 'gymId'
+  | 'id'
+  | 'studentId'
+  | 'source'
+  | 'deviceId'
+  | 'createdAt'
+  | 'deviceCreatedAt'
+> {
+  session: SessionKey;
+}
+
+export interface CheckInResult {
+  checkIn: CheckIn;
+  isRepeat: boolean;
+}
+
+/**
+ * Returns undefined when the id is taken, or when the gym has no such student or slot. Deleted students
+ * and slots count, and the check-in window is not checked, so that a queued check-in always lands.
+ */
+async function insertCheckIn(
+  transaction: Executor,
+  checkIn: NewCheckIn,
+): Promise<CheckIn['status'] | undefined> {
+  const { gymId, id, studentId, session } = checkIn;
+  const { rows } = await transaction.execute<Pick<CheckInRow, 'status'>>(sql`
+    with slot as (
+      select * from class_slots
+      where gym_id = ${gymId} and id = ${session.slotId}
+        and exists (select from students where gym_id = ${gymId} and id = ${studentId})
+    ), new_session as (
+      insert into class_sessions (gym_id, date, slot_id, title, start_time, end_time)
+      select gym_id, ${session.date}, id, title, start_time, end_time from slot
+      on conflict do nothing
+    )
+    insert into ${checkIns} (gym_id, id, slot_id, session_date, student_id, source, device_id, created_at, device_created_at, status)
+    select gym_id, ${id}, id, ${session.date}, ${studentId}, ${checkIn.source}, ${checkIn.deviceId}, ${checkIn.createdAt}, ${checkIn.deviceCreatedAt},
+      case when exists (
+        select from check_ins
+        where gym_id = ${gymId} and student_id = ${studentId} and session_date = ${session.date} and slot_id = ${session.slotId} and status = 'active'
+      ) then 'duplicate' else 'active' end::check_in_status
+    from slot
+    on conflict (gym_id, id) do nothing
+    returning status`);
+  return rows[0]?.status;
+}
+
+/** Idempotent by id. A second check-in of a student into a session is stored with status `duplicate`. */
+export async function createCheckIn(
+  transaction: Executor,
+  newCheckIn: NewCheckIn,
+): Promise<CheckInResult> {
+  const { gymId, id, studentId, session } = newCheckIn;
+  const sessionId = formatSessionId(session.slotId, session.date);
+  const status = await insertCheckIn(transaction, newCheckIn);
+  if (status) {
+    return {
+      checkIn: {
+        ...newCheckIn,
+        sessionId,
+        status,
+        undoneAt: null,
+        removedBy: null,
+        reason: null,
+      },
+      isRepeat: false,
+    };
+  }
+
+  const savedRow = await findCheckInRow(transaction, gymId, id);
+  if (!savedRow) {
+    const studentCount = await transaction.$count(
+      students,
+      and(eq(students.gymId, gymId), eq(students.id, studentId)),
+    );
+    throw studentCount === 0
+      ? createNotFoundError('student', studentId)
+      : createNotFoundError('session', sessionId);
+  }
+  const checkIn = convertToCheckIn(savedRow);
+  if (checkIn.studentId !== studentId || checkIn.sessionId !== sessionId) {
+    throw new ApiError(
+      'id_conflict',
+      `id ${id} is already used with another studentId or sessionId`,
+    );
+  }
+  return { checkIn, isRepeat: true };
+}
+
+/** Call after the commit: the 409 for a duplicate must not roll its row back. */
+export function createCheckInReply(
+  response: Response,
+  { checkIn, isRepeat, revision }: CheckInResult & { revision: number },
+): CheckInReply {
+  if (isRepeat) {
+    response.status(200);
+  } else if (checkIn.status === 'duplicate') {
+    throw new ApiError(
+      'duplicate',
+      `studentId ${checkIn.studentId} already has an active check-in for sessionId ${checkIn.sessionId}`,
+      {
+        revision,
+      },
+    );
+  }
+  return { checkIn, revision };
+}

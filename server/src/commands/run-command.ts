@@ -1,0 +1,18 @@
+import { unwrapQueryError } from '../logger.js';
+
+function describeFailure(error: unknown): string {
+  if (error instanceof AggregateError) {
+    return error.errors.map(describeFailure).join('; ');
+  }
+  return error instanceof Error ? error.message : String(error);
+}
+
+/** Reports a failure as one line and exit code 1, instead of a stack trace. */
+export async function runCommand(run: () => Promise<void>): Promise<void> {
+  try {
+    await run();
+  } catch (error) {
+    console.error(`error: ${describeFailure(unwrapQueryError(error))}`);
+    process.exitCode = 1;
+  }
+}

@@ -1,0 +1,3 @@
+export * from './account-tables.js';
+export * from './attendance-tables.js';
+export * from './gym-tables.js';
