@@ -1,3 +1,4 @@
+import type { AxiosAdapter } from 'axios';
 import type { ComponentType, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -119,6 +120,8 @@ export interface DateTimePickerProps {
 /** Everything that the app needs from its platform. Each entry point supplies one set. */
 export interface Adapters {
   apiBaseUrl: string;
+  /** Replaces the platform's HTTP transport. */
+  httpAdapter?: AxiosAdapter;
   storage: Storage;
   secureStore: SecureStore;
   connectivity: Connectivity;

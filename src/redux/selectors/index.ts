@@ -1,0 +1,4 @@
+export * from './auth-selectors';
+export * from './check-in-selectors';
+export * from './snapshot-selectors';
+export * from './sync-selectors';

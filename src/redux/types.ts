@@ -1,0 +1,45 @@
+import type {
+  EnhancedStore,
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Adapters } from '../adapters/types';
+import type { ApiClient } from '../services/api/api-client';
+import type { HttpClient } from '../services/api/http-client';
+import type { Login } from '../services/auth/auth-requests';
+import type { TokenStore } from '../services/auth/token-store';
+import type { SyncLoop } from '../services/sync/sync-loop';
+import type { StoreState } from './root-reducer';
+
+export type { StoreState };
+
+/** The services of one runtime. Thunks receive it as their extra argument. */
+export interface RuntimeContext {
+  adapters: Adapters;
+  httpClient: HttpClient;
+  apiClient: ApiClient;
+  tokenStore: TokenStore;
+  syncLoop: SyncLoop;
+  /** The login between `signIn` and `selectGym`. It holds tokens, so it stays out of the store. */
+  pendingLogin: Login | null;
+  /** Writes the persisted slices now. */
+  flushPersistedState(): Promise<unknown>;
+}
+
+export type StoreDispatch = ThunkDispatch<
+  StoreState,
+  RuntimeContext,
+  UnknownAction
+>;
+
+export type StoreThunk<Result = void> = ThunkAction<
+  Result,
+  StoreState,
+  RuntimeContext,
+  UnknownAction
+>;
+
+export type RuntimeStore = EnhancedStore<StoreState> & {
+  dispatch: StoreDispatch;
+};

@@ -1,0 +1,48 @@
+import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+import type { ApiClient } from './api-client';
+import { type ApiFailure, rethrowUnlessApiFailure } from './api-failure';
+import type { ApiRequest } from './http-client';
+
+/** Every staff query provides this tag, and every staff change invalidates it. */
+export const STAFF_DATA_TAG = 'StaffData';
+
+/** The part of the store's thunk argument that the staff endpoints use. */
+export interface BaseQueryContext {
+  apiClient: ApiClient;
+  syncLoop: { refreshSnapshot(): Promise<void> };
+}
+
+export interface StaffRequest extends ApiRequest {
+  /** Marks a request that changes nothing although its method is not GET. */
+  isReadOnly?: boolean;
+}
+
+function isBaseQueryContext(extra: unknown): extra is BaseQueryContext {
+  return typeof extra === 'object' && extra !== null && 'apiClient' in extra;
+}
+
+const sendStaffRequest: BaseQueryFn<StaffRequest, unknown, ApiFailure> = async (
+  request,
+  { extra },
+) => {
+  if (!isBaseQueryContext(extra)) {
+    throw new TypeError('The thunk extraArgument has no apiClient');
+  }
+  try {
+    const reply = await extra.apiClient.send(() => request);
+    if ((request.method ?? 'GET') !== 'GET' && !request.isReadOnly) {
+      await extra.syncLoop.refreshSnapshot();
+    }
+    return { data: reply.body };
+  } catch (error) {
+    rethrowUnlessApiFailure(error);
+    return { error };
+  }
+};
+
+/** The generated staff endpoints are injected into this API. */
+export const baseApi = createApi({
+  baseQuery: sendStaffRequest,
+  tagTypes: [STAFF_DATA_TAG],
+  endpoints: () => ({}),
+});

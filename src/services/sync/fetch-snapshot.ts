@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import type { Snapshot } from '../../types/api';
+import type { ApiClient } from '../api/api-client';
+import { UNREACHABLE_FAILURE } from '../api/api-failure';
+
+const listSchema = z.custom(Array.isArray);
+
+const snapshotOutlineSchema = z.object({
+  revision: z.number(),
+  gym: z.object({ id: z.string(), timeZone: z.string() }),
+  belts: listSchema,
+  students: listSchema,
+  slots: listSchema,
+  cancellations: listSchema,
+  sessions: listSchema,
+});
+
+/** Checks the outline only: that identifies the API's reply, and its cost does not grow with the roster. */
+export function isSnapshot(value: unknown): value is Snapshot {
+  return snapshotOutlineSchema.safeParse(value).success;
+}
+
+export interface TaggedSnapshot {
+  snapshot: Snapshot;
+  etag: string | null;
+}
+
+/** Resolves to null when the snapshot with `cachedEtag` is still current. */
+export async function fetchSnapshot(
+  apiClient: ApiClient,
+  gymId: string,
+  cachedEtag: string | null,
+): Promise<TaggedSnapshot | null> {
+  const { status, body, etag } = await apiClient.send(() => ({
+    url: `/gyms/${gymId}/snapshot`,
+    headers: cachedEtag === null ? {} : { 'If-None-Match': cachedEtag },
+  }));
+  if (status === 304 && cachedEtag !== null) {
+    return null;
+  }
+  if (!isSnapshot(body) || body.gym.id !== gymId) {
+    throw UNREACHABLE_FAILURE;
+  }
+  // The platform's HTTP cache may turn a 304 into a 200 with the stored body.
+  return etag !== null && etag === cachedEtag ? null : { snapshot: body, etag };
+}

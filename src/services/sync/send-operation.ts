@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import type { ApiClient } from '../api/api-client';
+import {
+  rethrowUnlessApiFailure,
+  isPermanentRefusal,
+} from '../api/api-failure';
+import type { ApiRequest } from '../api/http-client';
+import type { Operation } from './operation';
+
+export type SendOutcome =
+  | { kind: 'acknowledged'; revision: number }
+  | { kind: 'refused'; code: string }
+  | { kind: 'retry' };
+
+const acknowledgementSchema = z.object({
+  checkIn: z.object({ id: z.string() }),
+  revision: z.number(),
+});
+
+function createOperationRequest({
+  type,
+  checkInId,
+  payload,
+}: Operation): ApiRequest {
+  const { occurredAt, ...references } = payload;
+  // The server compares sentAt with its own clock to correct the device's timestamps.
+  const sentAt = new Date().toISOString();
+  return type === 'create'
+    ? {
+        method: 'POST',
+        url: '/checkins',
+        body: { id: checkInId, ...references, createdAt: occurredAt, sentAt },
+      }
+    : {
+        method: 'POST',
+        url: `/checkins/${checkInId}/undo`,
+        body: { undoneAt: occurredAt, sentAt },
+      };
+}
+
+export async function sendOperation(
+  apiClient: ApiClient,
+  operation: Operation,
+): Promise<SendOutcome> {
+  try {
+    const reply = await apiClient.send(() => createOperationRequest(operation));
+    const { data } = acknowledgementSchema.safeParse(reply.body);
+    return data?.checkIn.id === operation.checkInId
+      ? { kind: 'acknowledged', revision: data.revision }
+      : { kind: 'retry' };
+  } catch (error) {
+    rethrowUnlessApiFailure(error);
+    if (!isPermanentRefusal(error)) {
+      return { kind: 'retry' };
+    }
+    const revision = error.details?.revision;
+    return error.code === 'duplicate' && typeof revision === 'number'
+      ? { kind: 'acknowledged', revision }
+      : { kind: 'refused', code: error.code };
+  }
+}

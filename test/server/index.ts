@@ -1,0 +1,4 @@
+export * from './in-memory-server';
+export { buildErrorReply } from './replies';
+export { createNetworkSwitches, type NetworkSwitches } from './transport';
+export type * from './types';
