@@ -1,3 +1,5 @@
+import { API_LIMITS } from './api-limits.generated';
+
 const SECOND_MS = 1000;
 const MINUTE_MS = 60 * SECOND_MS;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -19,7 +21,7 @@ export const ROLLBACK_REPLY_COUNT = 3;
 export const SIGN_OUT_SYNC_TIMEOUT_MS = 15 * SECOND_MS;
 
 /** The server refuses an undo whose `undoneAt` is more than this after `createdAt`. */
-export const UNDO_TIMEOUT_MS = 10 * SECOND_MS;
+export const UNDO_TIMEOUT_MS = API_LIMITS.undoTimeoutMs;
 
 /** An operation that is unacknowledged for less than this is not shown as pending. */
 export const SYNCING_NOTICE_DELAY_MS = 1500;

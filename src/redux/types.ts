@@ -7,9 +7,9 @@ import type {
 import type { Adapters } from '../adapters/types';
 import type { ApiClient } from '../services/api/api-client';
 import type { HttpClient } from '../services/api/http-client';
-import type { Login } from '../services/auth/auth-requests';
 import type { TokenStore } from '../services/auth/token-store';
 import type { SyncLoop } from '../services/sync/sync-loop';
+import type { LoginReply } from '../types/api';
 import type { StoreState } from './root-reducer';
 
 export type { StoreState };
@@ -22,7 +22,7 @@ export interface RuntimeContext {
   tokenStore: TokenStore;
   syncLoop: SyncLoop;
   /** The login between `signIn` and `selectGym`. It holds tokens, so it stays out of the store. */
-  pendingLogin: Login | null;
+  pendingLogin: LoginReply | null;
   /** Writes the persisted slices now. */
   flushPersistedState(): Promise<unknown>;
 }

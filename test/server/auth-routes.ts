@@ -19,7 +19,7 @@ const selectGymSchema = z.object({
 
 function issueTokens(session: AuthSession) {
   const accessToken = `access-${createTestId()}`;
-  session.accessTokens = new Set([accessToken]);
+  session.accessTokens.add(accessToken);
   session.refreshToken = `refresh-${createTestId()}`;
   return { accessToken, refreshToken: session.refreshToken };
 }
@@ -32,7 +32,9 @@ function authenticate(state: ServerState, request: RouteRequest) {
   if (!session) {
     throw new ReplyError(401, 'invalid_token');
   }
-  session.previousRefreshToken = null;
+  if (session.isDeviceRevoked) {
+    throw new ReplyError(403, 'device_revoked');
+  }
   return session;
 }
 
@@ -53,9 +55,6 @@ export function authorizeGymRequest(
     !session.account.rolesByGymId[gymId]
   ) {
     throw new ReplyError(403, 'not_a_member');
-  }
-  if (session.isDeviceRevoked) {
-    throw new ReplyError(403, 'device_revoked');
   }
   return { ...request, session, record };
 }
@@ -118,10 +117,11 @@ function selectGym(state: ServerState, request: RouteRequest) {
     throw new ReplyError(403, 'not_a_member');
   }
   Object.assign(session, { gymId, deviceId });
-  record.deviceNamesById[deviceId] = deviceName;
+  const name = (record.deviceNamesById[deviceId] ??= deviceName);
+  const lastSeen = new Date(state.getNowMs()).toISOString();
   return {
     status: 200,
-    body: { gym: { id: gymId, name: record.gym.name, role } },
+    body: { gym: { id: gymId, name: record.gym.name, role }, device: { deviceId, gymId, name, lastSeen } },
   };
 }
 

@@ -33,7 +33,7 @@ function toServerTime(
 }
 
 function buildReply(status: number, record: GymRecord, row: CheckInRow) {
-  const checkIn = omit(row, 'deviceCreatedAt');
+  const checkIn = { ...omit(row, 'deviceCreatedAt'), source: 'kiosk', removedBy: null, reason: null };
   return { status, body: { checkIn, revision: record.revision } };
 }
 
@@ -73,24 +73,28 @@ export function createCheckIn(
   const { sentAt, createdAt, ...fields } = parseBody(createSchema, body);
   const { slotId } = parseSessionId(fields.sessionId);
   const existingRow = record.checkIns.find(row => row.id === fields.id);
-  const hasReferences =
-    record.students.some(student => student.id === fields.studentId) &&
-    record.slots.some(slot => slot.id === slotId);
-  if (!existingRow && !hasReferences) {
+  if (existingRow) {
+    if (existingRow.studentId !== fields.studentId || existingRow.sessionId !== fields.sessionId) {
+      throw new ReplyError(409, 'id_conflict');
+    }
+    return buildReply(200, record, existingRow);
+  }
+  if (
+    !record.students.some(student => student.id === fields.studentId) ||
+    !record.slots.some(slot => slot.id === slotId)
+  ) {
     throw new ReplyError(404, 'not_found');
   }
 
-  const row =
-    existingRow ??
-    insertCheckIn(record, {
-      ...fields,
-      createdAt: toServerTime(createdAt, sentAt, nowMs),
-      deviceCreatedAt: createdAt,
-    });
+  const row = insertCheckIn(record, {
+    ...fields,
+    createdAt: toServerTime(createdAt, sentAt, nowMs),
+    deviceCreatedAt: createdAt,
+  });
   if (row.status === 'duplicate') {
     throw new ReplyError(409, 'duplicate', { revision: record.revision });
   }
-  return buildReply(existingRow ? 200 : 201, record, row);
+  return buildReply(201, record, row);
 }
 
 export function undoCheckIn(

@@ -1,4 +1,4 @@
-import type { Student } from '../../src/types/api';
+import type { StaffRole, Student } from '../../src/types/api';
 import {
   buildBelt,
   buildGym,
@@ -15,7 +15,6 @@ import type {
   AccountRecord,
   GymRecord,
   GymRouteRequest,
-  Role,
   Route,
   ServerReply,
   ServerRequest,
@@ -50,7 +49,7 @@ function createGymRecord(seed: GymSeed): GymRecord {
  * The auth and kiosk routes of the API, with one gym built from `seed` and one
  * account that signs in with `TEST_CREDENTIALS`. The helpers act on that gym.
  */
-export function createInMemoryServer(seed: GymSeed & { role?: Role } = {}) {
+export function createInMemoryServer(seed: GymSeed & { role?: StaffRole } = {}) {
   const record = createGymRecord(seed);
   const gymId = seed.gym?.id ?? TEST_GYM_ID;
   const account: AccountRecord = {

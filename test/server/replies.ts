@@ -25,7 +25,7 @@ export function parseBody<Body>(schema: z.ZodType<Body>, body: unknown): Body {
     const fieldErrors = Object.fromEntries(
       result.error.issues.map(issue => [issue.path.join('.'), issue.message]),
     );
-    throw new ReplyError(400, 'invalid_request', { fieldErrors });
+    throw new ReplyError(400, 'invalid_input', { fieldErrors });
   }
   return result.data;
 }

@@ -3,10 +3,10 @@ import type {
   Cancellation,
   ClassSlot,
   Gym,
+  StaffRole,
   Student,
 } from '../../src/types/api';
 
-export type Role = 'owner' | 'instructor';
 
 export interface CheckInRow {
   id: string;
@@ -39,7 +39,7 @@ export interface AccountRecord {
   email: string;
   password: string;
   displayName: string;
-  rolesByGymId: Record<string, Role>;
+  rolesByGymId: Record<string, StaffRole>;
 }
 
 export interface AuthSession {
@@ -48,7 +48,7 @@ export interface AuthSession {
   deviceId: string | null;
   accessTokens: Set<string>;
   refreshToken: string;
-  /** Valid until `refreshToken` or its access token is first used. */
+  /** Valid until `refreshToken` is first used. */
   previousRefreshToken: string | null;
   isDeviceRevoked: boolean;
 }

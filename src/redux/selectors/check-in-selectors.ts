@@ -8,7 +8,7 @@ import {
   isSetAside,
   type Operation,
 } from '../../services/sync/operation';
-import type { Snapshot } from '../../types/api';
+import type { SnapshotCheckIn } from '../../types/api';
 import type { StoreState } from '../types';
 import {
   selectRevision,
@@ -19,7 +19,6 @@ import { selectOperations, selectPendingOperations } from './sync-selectors';
 
 // These selectors show the snapshot plus the overlay: the local operations that it does not include yet.
 
-type SnapshotCheckIn = Snapshot['sessions'][number]['checkIns'][number];
 
 export interface PendingCheckIn {
   checkInId: string;

@@ -6,7 +6,7 @@ import type {
   Cancellation,
   ClassSlot,
   Gym,
-  Snapshot,
+  SnapshotSession,
   Student,
 } from '../../types/api';
 import {
@@ -41,7 +41,7 @@ export function selectCancellations(state: StoreState): Cancellation[] {
 
 export function selectSnapshotSessions(
   state: StoreState,
-): Snapshot['sessions'] {
+): SnapshotSession[] {
   return state.cache.snapshot?.sessions ?? EMPTY_LIST;
 }
 

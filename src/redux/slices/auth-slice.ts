@@ -28,9 +28,6 @@ export const authSlice = createSlice({
       state.isSignInRequired = false;
     },
     signedOut: (): AuthState => ({ ...initialState, status: 'signedOut' }),
-    accountUpdated(state, action: PayloadAction<Account>) {
-      state.account = action.payload;
-    },
     sessionEnded(state) {
       state.isSignInRequired = state.status === 'signedIn';
     },
@@ -46,7 +43,6 @@ export const authSlice = createSlice({
 export const {
   signedIn,
   signedOut,
-  accountUpdated,
   sessionEnded,
   unlockStaffArea,
   staffAreaLocked,

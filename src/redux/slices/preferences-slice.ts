@@ -20,10 +20,10 @@ export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState,
   reducers: {
-    preferencesUpdated(state, action: PayloadAction<Partial<Preferences>>) {
+    updatePreferences(state, action: PayloadAction<Partial<Preferences>>) {
       Object.assign(state, action.payload);
     },
   },
 });
 
-export const { preferencesUpdated } = preferencesSlice.actions;
+export const { updatePreferences } = preferencesSlice.actions;

@@ -12,20 +12,19 @@ import {
 } from '../../services/auth/account-store';
 import {
   createLogoutRequest,
-  createSelectGymRequest,
-  type Credentials,
-  type Login,
+  requestGymSelection,
   requestLogin,
 } from '../../services/auth/auth-requests';
 import { isAcknowledged } from '../../services/sync/operation';
 import { loadQueue } from '../../services/sync/operation-store';
+import type { GymMembership, LoginReply, LoginRequest } from '../../types/api';
 import { removeUnreadableCopies } from '../persistence';
 import { selectGymId, selectIsOffline, selectOperations } from '../selectors';
 import { signedIn, signedOut } from '../slices/auth-slice';
 import { cacheCleared } from '../slices/cache-slice';
+import { updatePreferences } from '../slices/preferences-slice';
 import { queueLoaded } from '../slices/queue-slice';
 import type { StoreThunk } from '../types';
-import { resolveDeviceName } from './device-thunks';
 import { removeOperations } from './queue-thunks';
 
 // The sign-in thunks reject with an ApiFailure.
@@ -71,8 +70,8 @@ export function restoreSession(): StoreThunk {
   };
 }
 
-function startSession(login: Login, gymId: string): StoreThunk<Promise<void>> {
-  return async (dispatch, _getState, { adapters, httpClient, tokenStore }) => {
+function startSession(login: LoginReply, gymId: string): StoreThunk<Promise<void>> {
+  return async (dispatch, getState, { adapters, httpClient, tokenStore }) => {
     const { accessToken, refreshToken, user, gyms } = login;
     const gym = gyms.find(({ id }) => id === gymId);
     if (!gym) {
@@ -80,11 +79,17 @@ function startSession(login: Login, gymId: string): StoreThunk<Promise<void>> {
     }
 
     const deviceId = await adapters.deviceInfo.getDeviceId();
-    const deviceName = await dispatch(resolveDeviceName());
-    await httpClient.send(
-      createSelectGymRequest({ gymId, deviceId, deviceName }),
-      accessToken,
-    );
+    const deviceName =
+      getState().preferences.deviceName ??
+      (await adapters.deviceInfo.getDeviceName());
+    const registeredName = await requestGymSelection(httpClient, accessToken, {
+      gymId,
+      deviceId,
+      deviceName,
+    });
+    if (registeredName !== deviceName) {
+      dispatch(updatePreferences({ deviceName: registeredName }));
+    }
 
     const account: Account = {
       user,
@@ -92,7 +97,6 @@ function startSession(login: Login, gymId: string): StoreThunk<Promise<void>> {
       gymName: gym.name,
       role: gym.role,
       deviceId,
-      registeredDeviceName: deviceName,
     };
     await tokenStore.save({ accessToken, refreshToken });
     saveAccount(adapters.storage.device, account);
@@ -102,8 +106,8 @@ function startSession(login: Login, gymId: string): StoreThunk<Promise<void>> {
 
 /** Resolves to the account's gyms. The device is signed in after `selectGym`. */
 export function signIn(
-  credentials: Credentials,
-): StoreThunk<Promise<Login['gyms']>> {
+  credentials: LoginRequest,
+): StoreThunk<Promise<GymMembership[]>> {
   return async (_dispatch, _getState, context) => {
     const login = await requestLogin(context.httpClient, credentials);
     context.pendingLogin = login;
@@ -126,7 +130,7 @@ export function selectGym(gymId: string): StoreThunk<Promise<void>> {
 
 /** Replaces the session for the same gym, and keeps the cache and the queue. */
 export function signInAgain(
-  credentials: Credentials,
+  credentials: LoginRequest,
 ): StoreThunk<Promise<void>> {
   return async (dispatch, getState, { httpClient, syncLoop }) => {
     const gymId = selectGymId(getState());

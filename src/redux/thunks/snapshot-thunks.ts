@@ -26,7 +26,6 @@ import {
   snapshotFailed,
 } from '../slices/sync-slice';
 import type { StoreState, StoreThunk } from '../types';
-import { registerDeviceName } from './device-thunks';
 import { removeOperations, updateOperation } from './queue-thunks';
 
 export function needsFrequentRefresh(
@@ -136,7 +135,6 @@ export function refreshSnapshot(): StoreThunk<Promise<boolean>> {
       dispatch(baseApi.util.invalidateTags([STAFF_DATA_TAG]));
     }
     await dispatch(removeIncludedOperations());
-    await dispatch(registerDeviceName());
     return true;
   };
 }

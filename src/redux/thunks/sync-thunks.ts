@@ -2,7 +2,8 @@ import { CLOCK_OFFSET_TOLERANCE_MS } from '../../constants/sync';
 import { isPending } from '../../services/sync/operation';
 import { sendOperation } from '../../services/sync/send-operation';
 import type { SendResult } from '../../services/sync/sync-loop';
-import { selectIsSignInRequired, selectOperations } from '../selectors';
+import { selectIsSignInRequired, selectIsStaffUnlocked, selectOperations } from '../selectors';
+import { staffAreaLocked } from '../slices/auth-slice';
 import {
   clockOffsetMeasured,
   linkChanged,
@@ -18,6 +19,16 @@ import {
 /** Sends the queue and refreshes the snapshot now. It never rejects: see `selectSyncStatus`. */
 export function requestSync(): StoreThunk<Promise<void>> {
   return (_dispatch, _getState, { syncLoop }) => syncLoop.sync();
+}
+
+/** Locks the staff area and syncs, so that the kiosk shows the latest changes. */
+export function lockStaffArea(): StoreThunk {
+  return (dispatch, getState, { syncLoop }) => {
+    if (selectIsStaffUnlocked(getState())) {
+      dispatch(staffAreaLocked());
+      void syncLoop.sync();
+    }
+  };
 }
 
 export function sendNextOperation(): StoreThunk<Promise<SendResult>> {

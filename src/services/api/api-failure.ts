@@ -1,4 +1,6 @@
+import isPlainObject from 'lodash/isPlainObject';
 import { z } from 'zod';
+import type { ApiErrorDetails } from '../../types/api';
 
 /** No reply, a timeout, or a reply that did not come from the API (a captive portal or a proxy page). */
 export interface UnreachableFailure {
@@ -9,9 +11,11 @@ export interface RefusedFailure {
   kind: 'refused';
   status: number;
   code: string;
-  details?: Record<string, unknown>;
+  details?: ApiErrorDetails;
+  /** With the code `duplicate`: a revision that holds the active check-in. */
+  revision?: number;
   /** Messages for programmers, by field path. */
-  fieldErrors?: Record<string, unknown>;
+  fieldErrors?: Record<string, string>;
 }
 
 /** Plain and serializable, and holds nothing from the request. */
@@ -31,8 +35,8 @@ const errorBodySchema = z.object({
   code: z.string(),
   message: z.string(),
   revision: z.number().optional(),
-  details: z.record(z.string(), z.unknown()).optional(),
-  fieldErrors: z.record(z.string(), z.unknown()).optional(),
+  details: z.custom<ApiErrorDetails>(isPlainObject).optional(),
+  fieldErrors: z.record(z.string(), z.string()).optional(),
 });
 
 /** Returns the unreachable failure when `body` is not an error of the API. */
@@ -46,7 +50,8 @@ export function parseErrorReply(status: number, body: unknown): ApiFailure {
     kind: 'refused',
     status,
     code,
-    details: revision === undefined ? details : { ...details, revision },
+    details,
+    revision,
     fieldErrors,
   };
 }

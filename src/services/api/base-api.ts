@@ -12,16 +12,16 @@ export interface BaseQueryContext {
   syncLoop: { refreshSnapshot(): Promise<void> };
 }
 
-export interface StaffRequest extends ApiRequest {
-  /** Marks a request that changes nothing although its method is not GET. */
-  isReadOnly?: boolean;
+/** A route whose path ends in `/preview` takes a POST and saves nothing. */
+function changesServerState({ method = 'GET', url }: ApiRequest): boolean {
+  return method !== 'GET' && !url.endsWith('/preview');
 }
 
 function isBaseQueryContext(extra: unknown): extra is BaseQueryContext {
   return typeof extra === 'object' && extra !== null && 'apiClient' in extra;
 }
 
-const sendStaffRequest: BaseQueryFn<StaffRequest, unknown, ApiFailure> = async (
+const sendStaffRequest: BaseQueryFn<ApiRequest, unknown, ApiFailure> = async (
   request,
   { extra },
 ) => {
@@ -30,7 +30,7 @@ const sendStaffRequest: BaseQueryFn<StaffRequest, unknown, ApiFailure> = async (
   }
   try {
     const reply = await extra.apiClient.send(() => request);
-    if ((request.method ?? 'GET') !== 'GET' && !request.isReadOnly) {
+    if (changesServerState(request)) {
       await extra.syncLoop.refreshSnapshot();
     }
     return { data: reply.body };

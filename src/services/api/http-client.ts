@@ -16,12 +16,11 @@ export interface ApiRequest {
   headers?: Record<string, string | undefined>;
   /** An `ArrayBuffer` is sent as `application/octet-stream`, and any other value as JSON. */
   body?: unknown;
-  /** With `csv`, the reply's body is an `ArrayBuffer`. */
-  replyType?: 'json' | 'csv';
 }
 
 export interface ApiReply {
   status: number;
+  /** An `ArrayBuffer` when the request's `url` ends in `.csv`, else parsed JSON. */
   body: unknown;
   etag: string | null;
 }
@@ -37,6 +36,10 @@ export interface HttpClientOptions {
   /** `serverTimeMs` is the reply's `Date` header. */
   onServerReached(serverTimeMs: number | null): void;
   onServerUnreachable(): void;
+}
+
+function isCsvRequest(request: ApiRequest): boolean {
+  return request.url.endsWith('.csv');
 }
 
 function getHeader(response: AxiosResponse, name: string): string | null {
@@ -60,7 +63,7 @@ function findFailure(
   response: AxiosResponse,
 ): ApiFailure | null {
   const { status, data } = response;
-  const expectsCsv = request.replyType === 'csv';
+  const expectsCsv = isCsvRequest(request);
   if (status >= 400) {
     return parseErrorReply(
       status,
@@ -88,7 +91,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     accessToken?: string,
   ): Promise<AxiosResponse> {
     const sendsBytes = request.body instanceof ArrayBuffer;
-    const expectsCsv = request.replyType === 'csv';
+    const expectsCsv = isCsvRequest(request);
     return client.request({
       url: request.url,
       method: request.method,

@@ -19,8 +19,6 @@ const accountSchema = z.object({
   gymName: z.string(),
   role: roleSchema,
   deviceId: z.string(),
-  /** The device name that the server has accepted. */
-  registeredDeviceName: z.string(),
 });
 
 /** Stored apart from the tokens, so that the kiosk opens when the secure store cannot be read. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { LoginReply, LoginRequest, SelectGymRequest } from '../../types/api';
 import type { ApiRequest, HttpClient } from '../api/http-client';
 import { parseReply } from '../api/parse-reply';
 import { roleSchema, userSchema } from './account-store';
@@ -11,23 +12,12 @@ const loginSchema = tokensSchema.extend({
   ),
 });
 
-export type Login = z.infer<typeof loginSchema>;
-
-export interface Credentials {
-  email: string;
-  password: string;
-}
-
-export interface DeviceRegistration {
-  gymId: string;
-  deviceId: string;
-  deviceName: string;
-}
+const gymSelectionSchema = z.object({ device: z.object({ name: z.string() }) });
 
 export async function requestLogin(
   httpClient: HttpClient,
-  { email, password }: Credentials,
-): Promise<Login> {
+  { email, password }: LoginRequest,
+): Promise<LoginReply> {
   const reply = await httpClient.send({
     method: 'POST',
     url: '/auth/login',
@@ -48,8 +38,17 @@ export async function requestTokenRefresh(
   return parseReply(reply, tokensSchema);
 }
 
-export function createSelectGymRequest(body: DeviceRegistration): ApiRequest {
-  return { method: 'POST', url: '/auth/select-gym', body };
+/** Resolves to the device's name on the server, which keeps the name of a device that it knows. */
+export async function requestGymSelection(
+  httpClient: HttpClient,
+  accessToken: string,
+  body: SelectGymRequest,
+): Promise<string> {
+  const reply = await httpClient.send(
+    { method: 'POST', url: '/auth/select-gym', body },
+    accessToken,
+  );
+  return parseReply(reply, gymSelectionSchema).device.name;
 }
 
 export function createLogoutRequest(): ApiRequest {

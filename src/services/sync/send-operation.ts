@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { CreateCheckInRequest, UndoCheckInRequest } from '../../types/api';
 import type { ApiClient } from '../api/api-client';
 import {
   rethrowUnlessApiFailure,
@@ -29,12 +30,12 @@ function createOperationRequest({
     ? {
         method: 'POST',
         url: '/checkins',
-        body: { id: checkInId, ...references, createdAt: occurredAt, sentAt },
+        body: { id: checkInId, ...references, createdAt: occurredAt, sentAt } satisfies CreateCheckInRequest,
       }
     : {
         method: 'POST',
         url: `/checkins/${checkInId}/undo`,
-        body: { undoneAt: occurredAt, sentAt },
+        body: { undoneAt: occurredAt, sentAt } satisfies UndoCheckInRequest,
       };
 }
 
@@ -53,9 +54,9 @@ export async function sendOperation(
     if (!isPermanentRefusal(error)) {
       return { kind: 'retry' };
     }
-    const revision = error.details?.revision;
-    return error.code === 'duplicate' && typeof revision === 'number'
+    const { code, revision } = error;
+    return code === 'duplicate' && revision !== undefined
       ? { kind: 'acknowledged', revision }
-      : { kind: 'refused', code: error.code };
+      : { kind: 'refused', code };
   }
 }
