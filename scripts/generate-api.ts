@@ -109,7 +109,10 @@ async function generateStaffApi(document: OpenApiDocument): Promise<string> {
     endpointOverrides: [
       // A download is a mutation, so that its bytes are never cached or refetched.
       { pattern: (_, { path: url }) => url.endsWith('.csv'), type: 'mutation' },
-      { pattern: (_, { verb }) => verb === 'get', providesTags: [STAFF_DATA_TAG] },
+      {
+        pattern: (_, { verb }) => verb === 'get',
+        providesTags: [STAFF_DATA_TAG],
+      },
       { pattern: () => true, invalidatesTags: [STAFF_DATA_TAG] },
     ],
   });
@@ -137,7 +140,10 @@ async function generateApi(): Promise<void> {
     await readFile(OPENAPI_FILE, 'utf8'),
   );
   const limits = JSON.stringify(document['x-limits']);
-  await writeSource(LIMITS_FILE, `export const API_LIMITS = ${limits} as const;`);
+  await writeSource(
+    LIMITS_FILE,
+    `export const API_LIMITS = ${limits} as const;`,
+  );
   await writeSource(TYPES_FILE, await generateTypes(document));
   await writeSource(STAFF_API_FILE, await generateStaffApi(document));
 }

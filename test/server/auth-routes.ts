@@ -121,7 +121,10 @@ function selectGym(state: ServerState, request: RouteRequest) {
   const lastSeen = new Date(state.getNowMs()).toISOString();
   return {
     status: 200,
-    body: { gym: { id: gymId, name: record.gym.name, role }, device: { deviceId, gymId, name, lastSeen } },
+    body: {
+      gym: { id: gymId, name: record.gym.name, role },
+      device: { deviceId, gymId, name, lastSeen },
+    },
   };
 }
 

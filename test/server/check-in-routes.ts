@@ -33,7 +33,12 @@ function toServerTime(
 }
 
 function buildReply(status: number, record: GymRecord, row: CheckInRow) {
-  const checkIn = { ...omit(row, 'deviceCreatedAt'), source: 'kiosk', removedBy: null, reason: null };
+  const checkIn = {
+    ...omit(row, 'deviceCreatedAt'),
+    source: 'kiosk',
+    removedBy: null,
+    reason: null,
+  };
   return { status, body: { checkIn, revision: record.revision } };
 }
 
@@ -74,7 +79,10 @@ export function createCheckIn(
   const { slotId } = parseSessionId(fields.sessionId);
   const existingRow = record.checkIns.find(row => row.id === fields.id);
   if (existingRow) {
-    if (existingRow.studentId !== fields.studentId || existingRow.sessionId !== fields.sessionId) {
+    if (
+      existingRow.studentId !== fields.studentId ||
+      existingRow.sessionId !== fields.sessionId
+    ) {
       throw new ReplyError(409, 'id_conflict');
     }
     return buildReply(200, record, existingRow);

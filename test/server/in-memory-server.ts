@@ -49,7 +49,9 @@ function createGymRecord(seed: GymSeed): GymRecord {
  * The auth and kiosk routes of the API, with one gym built from `seed` and one
  * account that signs in with `TEST_CREDENTIALS`. The helpers act on that gym.
  */
-export function createInMemoryServer(seed: GymSeed & { role?: StaffRole } = {}) {
+export function createInMemoryServer(
+  seed: GymSeed & { role?: StaffRole } = {},
+) {
   const record = createGymRecord(seed);
   const gymId = seed.gym?.id ?? TEST_GYM_ID;
   const account: AccountRecord = {

@@ -7,7 +7,6 @@ import type {
   Student,
 } from '../../src/types/api';
 
-
 export interface CheckInRow {
   id: string;
   gymId: string;

@@ -19,7 +19,6 @@ import { selectOperations, selectPendingOperations } from './sync-selectors';
 
 // These selectors show the snapshot plus the overlay: the local operations that it does not include yet.
 
-
 export interface PendingCheckIn {
   checkInId: string;
   studentId: string;

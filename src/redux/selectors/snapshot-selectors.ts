@@ -39,9 +39,7 @@ export function selectCancellations(state: StoreState): Cancellation[] {
   return state.cache.snapshot?.cancellations ?? EMPTY_LIST;
 }
 
-export function selectSnapshotSessions(
-  state: StoreState,
-): SnapshotSession[] {
+export function selectSnapshotSessions(state: StoreState): SnapshotSession[] {
   return state.cache.snapshot?.sessions ?? EMPTY_LIST;
 }
 

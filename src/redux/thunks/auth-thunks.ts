@@ -70,7 +70,10 @@ export function restoreSession(): StoreThunk {
   };
 }
 
-function startSession(login: LoginReply, gymId: string): StoreThunk<Promise<void>> {
+function startSession(
+  login: LoginReply,
+  gymId: string,
+): StoreThunk<Promise<void>> {
   return async (dispatch, getState, { adapters, httpClient, tokenStore }) => {
     const { accessToken, refreshToken, user, gyms } = login;
     const gym = gyms.find(({ id }) => id === gymId);

@@ -2,7 +2,11 @@ import { CLOCK_OFFSET_TOLERANCE_MS } from '../../constants/sync';
 import { isPending } from '../../services/sync/operation';
 import { sendOperation } from '../../services/sync/send-operation';
 import type { SendResult } from '../../services/sync/sync-loop';
-import { selectIsSignInRequired, selectIsStaffUnlocked, selectOperations } from '../selectors';
+import {
+  selectIsSignInRequired,
+  selectIsStaffUnlocked,
+  selectOperations,
+} from '../selectors';
 import { staffAreaLocked } from '../slices/auth-slice';
 import {
   clockOffsetMeasured,

@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import type { LoginReply, LoginRequest, SelectGymRequest } from '../../types/api';
+import type {
+  LoginReply,
+  LoginRequest,
+  SelectGymRequest,
+} from '../../types/api';
 import type { ApiRequest, HttpClient } from '../api/http-client';
 import { parseReply } from '../api/parse-reply';
 import { roleSchema, userSchema } from './account-store';

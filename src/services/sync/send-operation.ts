@@ -30,7 +30,12 @@ function createOperationRequest({
     ? {
         method: 'POST',
         url: '/checkins',
-        body: { id: checkInId, ...references, createdAt: occurredAt, sentAt } satisfies CreateCheckInRequest,
+        body: {
+          id: checkInId,
+          ...references,
+          createdAt: occurredAt,
+          sentAt,
+        } satisfies CreateCheckInRequest,
       }
     : {
         method: 'POST',
