@@ -1,0 +1,122 @@
+import type { Readable } from 'node:stream';
+import { and, between, eq } from 'drizzle-orm';
+import { DateTime } from 'luxon';
+import { addDays } from '../calendar.js';
+import type { Executor } from '../db/database.js';
+import { checkIns, classSessions, students } from '../db/schema.js';
+import type { GymRow } from '../gyms/gym-queries.js';
+import type { DateRange } from '../sessions/session-queries.js';
+import { studentNameSql } from '../students/student-queries.js';
+import { createCsvStream, type CsvRow } from './csv-stream.js';
+import { STUDENT_ID_TITLE } from './student-columns.js';
+
+const COLUMN_TITLES = [
+  'Date',
+  'Class',
+  'Start',
+  'End',
+  'Student',
+  'Checked In At',
+  'Source',
+  STUDENT_ID_TITLE,
+];
+const DELETED_STUDENT_NAME = 'Deleted student';
+const PAGE_DAY_COUNT = 7;
+
+/** The first days in `range` that have a session, so that a long gap costs no queries. */
+async function findNextPage(
+  executor: Executor,
+  gymId: string,
+  { from, to }: DateRange,
+): Promise<DateRange | undefined> {
+  const days = await executor
+    .selectDistinct({ date: classSessions.date })
+    .from(classSessions)
+    .where(
+      and(
+        eq(classSessions.gymId, gymId),
+        between(classSessions.date, from, to),
+      ),
+    )
+    .orderBy(classSessions.date)
+    .limit(PAGE_DAY_COUNT);
+  const lastDay = days.at(-1);
+  return lastDay && { from, to: lastDay.date };
+}
+
+async function listAttendanceRows(
+  executor: Executor,
+  gym: GymRow,
+  { from, to }: DateRange,
+): Promise<CsvRow[]> {
+  const rows = await executor
+    .select({
+      date: classSessions.date,
+      title: classSessions.title,
+      startTime: classSessions.startTime,
+      endTime: classSessions.endTime,
+      studentName: studentNameSql,
+      createdAt: checkIns.createdAt,
+      source: checkIns.source,
+      studentId: checkIns.studentId,
+    })
+    .from(checkIns)
+    .innerJoin(
+      classSessions,
+      and(
+        eq(classSessions.gymId, checkIns.gymId),
+        eq(classSessions.date, checkIns.sessionDate),
+        eq(classSessions.slotId, checkIns.slotId),
+      ),
+    )
+    .innerJoin(
+      students,
+      and(
+        eq(students.gymId, checkIns.gymId),
+        eq(students.id, checkIns.studentId),
+      ),
+    )
+    .where(
+      and(
+        eq(checkIns.gymId, gym.id),
+        eq(checkIns.status, 'active'),
+        between(checkIns.sessionDate, from, to),
+      ),
+    )
+    .orderBy(
+      classSessions.date,
+      classSessions.startTime,
+      classSessions.slotId,
+      checkIns.createdAt,
+      checkIns.id,
+    );
+  return rows.map(row => [
+    row.date,
+    row.title,
+    row.startTime,
+    row.endTime,
+    row.studentName ?? DELETED_STUDENT_NAME,
+    DateTime.fromJSDate(row.createdAt, { zone: gym.timeZone }).toFormat(
+      'yyyy-MM-dd HH:mm',
+    ),
+    row.source === 'kiosk' ? 'Kiosk' : 'Staff',
+    row.studentId,
+  ]);
+}
+
+/** Holds one page in memory, and no database connection while it waits for the client. */
+export function exportAttendance(
+  executor: Executor,
+  gym: GymRow,
+  range: DateRange,
+): Readable {
+  async function* generatePages(): AsyncGenerator<CsvRow[]> {
+    let page = await findNextPage(executor, gym.id, range);
+    while (page) {
+      yield await listAttendanceRows(executor, gym, page);
+      const from = addDays(page.to, 1);
+      page = await findNextPage(executor, gym.id, { from, to: range.to });
+    }
+  }
+  return createCsvStream(COLUMN_TITLES, generatePages());
+}

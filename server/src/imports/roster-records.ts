@@ -1,0 +1,81 @@
+import { unescapeFormula } from '../exports/formula-escaping.js';
+import { type ColumnLayout, getCellText } from './column-layout.js';
+import type { TableRow } from './header-row.js';
+import type { ColumnRole } from './import-schemas.js';
+import {
+  capitalizeName,
+  isPlausibleName,
+  isSingleCase,
+  joinName,
+  parseFullName,
+} from './parse-name.js';
+import { clearPlaceholder } from './parse-values.js';
+import { sanitizeText } from './text-keys.js';
+
+/** The text of the columns that an import uses. Every other cell is dropped here. */
+export interface RosterRecord {
+  rowNumber: number;
+  displayName: string;
+  studentId: string;
+  rank: string;
+  stripes: string;
+  classCount: string;
+  status: string;
+  defect: 'not_a_student' | 'extra_cells' | undefined;
+}
+
+function hasExtraCells(row: TableRow, header: TableRow | undefined): boolean {
+  return row.cells
+    .slice(header?.cells.length ?? Infinity)
+    .some(cell => cell.trim() !== '');
+}
+
+function createRecord(row: TableRow, layout: ColumnLayout): RosterRecord {
+  const { header, roles } = layout;
+  function getText(role: ColumnRole): string {
+    const text = getCellText(row, roles.indexOf(role));
+    return clearPlaceholder(unescapeFormula(text));
+  }
+
+  const nameRole = roles.includes('name') ? 'name' : 'firstName';
+  const nameIndex = roles.indexOf(nameRole);
+  const studentId = getText('studentId').toLowerCase();
+  const record = {
+    rowNumber: row.rowNumber,
+    studentId,
+    rank: getText('rank'),
+    stripes: getText('stripes'),
+    classCount: getText('classCount'),
+    status: getText('status'),
+    defect: hasExtraCells(row, header) ? ('extra_cells' as const) : undefined,
+  };
+
+  // A row that BowIn exported holds the name exactly as staff entered it.
+  if (studentId !== '') {
+    const name = sanitizeText(row.cells[nameIndex] ?? '');
+    return { ...record, displayName: unescapeFormula(name) };
+  }
+
+  const displayName = roles.includes('lastName')
+    ? joinName(getText(nameRole), getText('lastName'))
+    : parseFullName(getText(nameRole));
+  const isRepeatedHeader =
+    displayName !== '' && getText(nameRole) === getCellText(header, nameIndex);
+  return isRepeatedHeader || !isPlausibleName(displayName)
+    ? { ...record, displayName, defect: 'not_a_student' }
+    : { ...record, displayName };
+}
+
+export function createRosterRecords(layout: ColumnLayout): RosterRecord[] {
+  const records = layout.dataRows.map(row => createRecord(row, layout));
+  const names = records
+    .filter(record => record.defect === undefined)
+    .map(record => record.displayName);
+  if (layout.roles.includes('studentId') || !isSingleCase(names)) {
+    return records;
+  }
+  return records.map(record => ({
+    ...record,
+    displayName: capitalizeName(record.displayName),
+  }));
+}
