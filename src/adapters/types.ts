@@ -122,6 +122,8 @@ export interface Adapters {
   apiBaseUrl: string;
   /** Replaces the platform's HTTP transport. */
   httpAdapter?: AxiosAdapter;
+  /** The value for `Animated`'s `useNativeDriver`. */
+  hasNativeAnimationDriver: boolean;
   storage: Storage;
   secureStore: SecureStore;
   connectivity: Connectivity;

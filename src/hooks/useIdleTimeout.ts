@@ -1,5 +1,6 @@
 import debounce from 'lodash/debounce';
-import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
+import { createContext, useContext, useEffect, useMemo } from 'react';
+import { useStableCallback } from './useStableCallback';
 
 /** Restarts the nearest idle timeout. Sheets, dialogs and text fields call it. */
 export const ActivityContext = createContext<() => void>(() => {});
@@ -16,14 +17,10 @@ export function useIdleTimeout(
   timeoutMs: number,
   onIdle: () => void,
 ): () => void {
-  const onIdleRef = useRef(onIdle);
-  useEffect(() => {
-    onIdleRef.current = onIdle;
-  });
-
+  const handleIdle = useStableCallback(onIdle);
   const restartTimeout = useMemo(
-    () => debounce(() => onIdleRef.current(), timeoutMs),
-    [timeoutMs],
+    () => debounce(handleIdle, timeoutMs),
+    [handleIdle, timeoutMs],
   );
   useEffect(() => {
     restartTimeout();

@@ -1,0 +1,143 @@
+import Check from 'lucide-react-native/icons/check';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, Text, View, type TextStyle } from 'react-native';
+import { useFormatters } from '../../hooks/useFormatters';
+import { createStyleHook, useTheme } from '../../hooks/useTheme';
+import { useStoreSelector } from '../../redux/hooks';
+import { selectIsCheckedIn } from '../../redux/selectors';
+import { RADIUS, SPACING } from '../../themes/metrics';
+import { FONTS } from '../../themes/typography';
+import type { Belt, Student } from '../../types/api';
+import type { GridLayout } from '../../utils/grid-layout';
+import { splitName } from '../../utils/names';
+import { fitText, type TextFit } from '../../utils/text-fit';
+import { MiniBelt } from '../belts/MiniBelt';
+
+const TILE_PADDING = SPACING.lg;
+const FIRST_NAME_FONT_SIZE = { min: 14, max: 25 };
+const REMAINDER_FONT_SIZE = { min: 12, max: 16 };
+const MAX_LINE_COUNT = 4;
+
+interface StudentTileProps {
+  student: Student;
+  belt: Belt;
+  /** Null while no class is open, which disables the tile. */
+  sessionId: string | null;
+  layout: GridLayout;
+  onPress(student: Student): void;
+}
+
+function getFitStyle({ fontSize }: TextFit): TextStyle {
+  return { fontSize, lineHeight: Math.round(fontSize * 1.2) };
+}
+
+/** Reads its own tick from the store, so that a check-in re-renders this tile alone. */
+export const StudentTile = memo(function StudentTile({
+  student,
+  belt,
+  sessionId,
+  layout,
+  onPress,
+}: StudentTileProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatRank } = useFormatters();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const isCheckedIn = useStoreSelector(
+    state =>
+      sessionId !== null && selectIsCheckedIn(state, sessionId, student.id),
+  );
+
+  const { tileWidth, tileHeight, fontScale } = layout;
+  const textWidth = tileWidth - 2 * TILE_PADDING;
+  const { firstName, remainder } = splitName(student.displayName);
+  const firstNameFit = fitText(firstName, textWidth, {
+    ...FIRST_NAME_FONT_SIZE,
+    max: FIRST_NAME_FONT_SIZE.max * fontScale,
+  });
+  const remainderFit = fitText(remainder, textWidth, {
+    ...REMAINDER_FONT_SIZE,
+    max: Math.min(firstNameFit.fontSize, REMAINDER_FONT_SIZE.max * fontScale),
+  });
+
+  return (
+    <Pressable
+      testID="student-tile"
+      role="button"
+      aria-label={t(
+        isCheckedIn ? 'kiosk.checkedInTileLabel' : 'kiosk.tileLabel',
+        {
+          name: student.displayName,
+          rank: formatRank(belt.name, student.stripes),
+        },
+      )}
+      disabled={sessionId === null}
+      onPress={() => onPress(student)}
+      style={({ pressed }) => [
+        styles.tile,
+        { width: tileWidth, height: tileHeight },
+        pressed && styles.pressedTile,
+        isCheckedIn && styles.checkedInTile,
+      ]}
+    >
+      <Text
+        allowFontScaling={false}
+        numberOfLines={MAX_LINE_COUNT}
+        style={[
+          styles.firstName,
+          getFitStyle(firstNameFit),
+          isCheckedIn && styles.checkedInText,
+        ]}
+      >
+        {firstName}
+      </Text>
+      <Text
+        allowFontScaling={false}
+        numberOfLines={2}
+        style={[
+          styles.remainder,
+          getFitStyle(remainderFit),
+          isCheckedIn && styles.checkedInText,
+        ]}
+      >
+        {remainder}
+      </Text>
+      <MiniBelt belt={belt} stripes={student.stripes} />
+      {isCheckedIn && (
+        <View style={styles.tick}>
+          <Check size={18} strokeWidth={3} color={colors.accent} />
+        </View>
+      )}
+    </Pressable>
+  );
+});
+
+const useStyles = createStyleHook(colors => ({
+  tile: {
+    paddingHorizontal: TILE_PADDING,
+    paddingVertical: 13,
+    borderRadius: RADIUS.tile,
+    backgroundColor: colors.surface,
+  },
+  pressedTile: { backgroundColor: colors.border, transform: [{ scale: 0.97 }] },
+  checkedInTile: { backgroundColor: colors.accent },
+  firstName: {
+    fontFamily: FONTS.semiBold,
+    letterSpacing: -0.3,
+    color: colors.text,
+  },
+  remainder: { flex: 1, fontFamily: FONTS.regular, color: colors.textMuted },
+  checkedInText: { color: colors.onAccent },
+  tick: {
+    position: 'absolute',
+    right: 10,
+    bottom: 8,
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.onAccent,
+  },
+}));
