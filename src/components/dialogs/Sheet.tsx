@@ -1,4 +1,3 @@
-import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +9,7 @@ import { IconButton } from '../buttons/IconButton';
 import { Notice } from '../feedback/Notice';
 import { ScrollBody } from '../layout/ScrollBody';
 import { Typography } from '../text/Typography';
-import { Dialog } from './Dialog';
+import { DiscardDialog } from './DiscardDialog';
 import { ModalFrame } from './ModalFrame';
 
 interface SheetProps {
@@ -20,6 +19,8 @@ interface SheetProps {
   hasUnsavedChanges?: boolean;
   /** The children bring their own list: the sheet takes its full height and does not scroll. */
   hasOwnList?: boolean;
+  /** Stays in view above the scrolling content. */
+  banner?: ReactNode;
   /** Shown above the footer, where it is visible whatever the scroll position. */
   errorMessage?: string;
   /** Buttons, kept above the keyboard, the main one last. */
@@ -34,6 +35,7 @@ export function Sheet({
   subtitle,
   hasUnsavedChanges = false,
   hasOwnList = false,
+  banner,
   errorMessage,
   footer,
   onClose,
@@ -81,6 +83,11 @@ export function Sheet({
             onPress={requestClose}
           />
         </View>
+        {banner ? (
+          <View style={[styles.banner, { paddingHorizontal: gutter }]}>
+            {banner}
+          </View>
+        ) : null}
         {hasOwnList ? (
           <View style={styles.fill}>{children}</View>
         ) : (
@@ -103,13 +110,7 @@ export function Sheet({
         ) : null}
       </View>
       {isConfirmingDiscard && (
-        <Dialog
-          icon={Trash}
-          tone="danger"
-          title={t('common.discard.title')}
-          message={t('common.discard.message')}
-          confirmLabel={t('common.discard.confirm')}
-          cancelLabel={t('common.discard.cancel')}
+        <DiscardDialog
           onConfirm={onClose}
           onClose={() => setIsConfirmingDiscard(false)}
         />
@@ -132,6 +133,7 @@ const useStyles = createStyleHook(colors => ({
     overflow: 'hidden',
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  banner: { paddingBottom: SPACING.md },
   footer: { gap: SPACING.md, borderTopWidth: 1, borderTopColor: colors.border },
   buttons: { gap: SPACING.sm },
   buttonRow: {

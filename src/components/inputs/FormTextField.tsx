@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import {
   useController,
   type Control,
+  type FieldPath,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
@@ -13,16 +14,23 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
+  /** Fields to validate again when this one changes. */
+  deps?: FieldPath<Values>[];
 }
 
 /** A `TextField` bound to a react-hook-form field. The schema supplies translated messages. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  deps,
   error,
   ...textFieldProps
 }: FormTextFieldProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { deps },
+  });
   return (
     <TextField
       {...textFieldProps}
