@@ -1,0 +1,33 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
+import { runOnSettledPage } from './clock';
+
+const WCAG_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+// This rule covers scrolling with a keyboard in a browser. Native scroll views need no focus.
+const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
+
+const AXE_SOURCE = `(setTimeout => { ${axe.source} })(window.realSetTimeout)`;
+
+export async function listAccessibilityViolations(
+  page: Page,
+): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page, axeSource: AXE_SOURCE })
+    // The default mode opens a second page, which only cross-origin frames need.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .withTags(WCAG_AA_TAGS)
+    .disableRules(BROWSER_ONLY_RULES)
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
+  );
+}
+
+/** Checks WCAG AA once the animations have finished, which advances the page's clock by 600 ms. */
+export function expectAccessible(page: Page): Promise<void> {
+  return runOnSettledPage(page, async () => {
+    expect(await listAccessibilityViolations(page)).toEqual([]);
+  });
+}
