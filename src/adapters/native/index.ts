@@ -31,6 +31,7 @@ export const nativeAdapters: Adapters = {
   singleAppLock,
   filePicker,
   fileSharer,
+  hasNativeAnimationDriver: true,
   Gradient,
   DateTimePicker,
 };
