@@ -1,25 +1,48 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { NavigationContainer } from '@react-navigation/native';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { useAdapters } from '../hooks/useAdapters';
+import { useTheme } from '../hooks/useTheme';
 import { useStoreSelector } from '../redux/hooks';
-import { selectIsStaffUnlocked } from '../redux/selectors';
-import { KioskHomeScreen } from '../screens/kiosk/KioskHomeScreen';
-import type { RootStackParamList } from '../types/navigation';
-import { StaffTabsNavigator } from './StaffTabsNavigator';
+import { selectAuthStatus } from '../redux/selectors';
+import { IdleRelock } from '../screens/lock/IdleRelock';
+import { KioskDeviceControl } from '../screens/lock/KioskDeviceControl';
+import { RecoveryBoundary } from '../screens/lock/RecoveryBoundary';
+import { reportError } from '../services/report-error';
+import { createNavigationTheme } from './navigation-theme';
+import { RootStack } from './RootStack';
 
-const Stack = createNativeStackNavigator<RootStackParamList>();
+export function RootNavigator(): ReactElement | null {
+  const { splashScreen } = useAdapters();
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const isRestored = useStoreSelector(
+    state => selectAuthStatus(state) !== 'restoring',
+  );
 
-export function RootNavigator(): ReactElement {
-  const isStaffUnlocked = useStoreSelector(selectIsStaffUnlocked);
+  useEffect(() => {
+    if (isRestored) {
+      splashScreen
+        .hide()
+        .catch(error => reportError('Hiding the splash screen failed', error));
+    }
+  }, [isRestored, splashScreen]);
+
+  if (!isRestored) {
+    return null;
+  }
   return (
-    <NavigationContainer theme={DarkTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {isStaffUnlocked ? (
-          <Stack.Screen name="StaffTabs" component={StaffTabsNavigator} />
-        ) : (
-          <Stack.Screen name="KioskHome" component={KioskHomeScreen} />
-        )}
-      </Stack.Navigator>
-    </NavigationContainer>
+    <>
+      <KioskDeviceControl />
+      <RecoveryBoundary>
+        <IdleRelock>
+          <NavigationContainer
+            theme={navigationTheme}
+            documentTitle={{ enabled: false }}
+          >
+            <RootStack />
+          </NavigationContainer>
+        </IdleRelock>
+      </RecoveryBoundary>
+    </>
   );
 }

@@ -1,4 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 
 export type StaffTabParamList = {
   AttendanceTab: undefined;
@@ -13,6 +17,12 @@ export type RootStackParamList = {
   SignIn: undefined;
   KioskHome: undefined;
   StaffPin: undefined;
-  GymSetup: undefined;
+  SignInAgain: undefined;
+  GymSetup: { isEditing?: boolean } | undefined;
   StaffTabs: NavigatorScreenParams<StaffTabParamList> | undefined;
 };
+
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
+
+export type RootScreenProps<RouteName extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, RouteName>;

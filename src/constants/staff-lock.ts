@@ -1,0 +1,17 @@
+export const CORNER_HOLD_DURATION_MS = 3000;
+
+export const MAX_PIN_FAILURE_COUNT = 5;
+/** Doubles with each failure after the first lockout. */
+export const MIN_PIN_LOCKOUT_MS = 30_000;
+export const MAX_PIN_LOCKOUT_MS = 15 * 60_000;
+
+export const PIN_PAD_IDLE_TIMEOUT_MS = 20_000;
+/** For a password form that covers the kiosk. */
+export const UNLOCK_FORM_IDLE_TIMEOUT_MS = 60_000;
+
+export const STAFF_IDLE_TIMEOUT_MS = 2 * 60_000;
+/** Applies while a file picker or share sheet is open, because the app receives none of its touches. */
+export const SYSTEM_DIALOG_IDLE_TIMEOUT_MS = 5 * 60_000;
+export const RELOCK_NOTICE_DURATION_MS = 15_000;
+
+export const ERROR_NOTICE_DURATION_MS = 3000;

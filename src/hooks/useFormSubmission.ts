@@ -1,0 +1,47 @@
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { isApiFailure } from '../services/api/api-failure';
+import type { ApiErrorCode } from '../types/api';
+import { useAsyncAction } from './useAsyncAction';
+import { useFailureMessage } from './useFailureMessage';
+
+/** Where a form shows each refusal of the server. `root` is the form as a whole. */
+export type RefusalMessages<Values extends FieldValues> = Partial<
+  Record<ApiErrorCode, { field: FieldPath<Values> | 'root'; message: string }>
+>;
+
+export interface FormSubmission {
+  submit(): Promise<void>;
+  isPending: boolean;
+  /** A failure that belongs to no field. */
+  errorMessage: string | undefined;
+}
+
+/** Validates and saves a form, once for a double tap. */
+export function useFormSubmission<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  save: (values: Output) => Promise<void>,
+  refusalMessages: RefusalMessages<Values> = {},
+): FormSubmission {
+  const action = useAsyncAction(
+    form.handleSubmit(async values => {
+      try {
+        await save(values);
+      } catch (error) {
+        const refusal =
+          isApiFailure(error) &&
+          error.kind === 'refused' &&
+          refusalMessages[error.code];
+        if (!refusal) {
+          throw error;
+        }
+        form.setError(refusal.field, { message: refusal.message });
+      }
+    }),
+  );
+  const failureMessage = useFailureMessage(action.error);
+  return {
+    submit: () => action.run(),
+    isPending: action.isPending,
+    errorMessage: form.formState.errors.root?.message ?? failureMessage,
+  };
+}

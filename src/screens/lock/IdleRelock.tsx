@@ -1,0 +1,71 @@
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { Adapters } from '../../adapters/types';
+import { RelockNotice } from '../../components/feedback/RelockNotice';
+import { ActivityView } from '../../components/layout/ActivityView';
+import { AdaptersContext, useAdapters } from '../../hooks/useAdapters';
+import { ActivityContext } from '../../hooks/useIdleTimeout';
+import {
+  RelockCountdownContext,
+  useRelockCountdown,
+} from '../../hooks/useRelockCountdown';
+import { useStoreSelector } from '../../redux/hooks';
+import { selectIsStaffUnlocked } from '../../redux/selectors';
+import { selectIsFirstSetup } from '../../redux/selectors/access-selectors';
+
+/** Locks the staff area after a period without a touch on its children. */
+export function IdleRelock({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  const adapters = useAdapters();
+  // Before the first setup the gym has no data to protect, and a relock would discard the form.
+  const isEnabled = useStoreSelector(
+    state => selectIsStaffUnlocked(state) && !selectIsFirstSetup(state),
+  );
+  const { secondsLeft, reportActivity, waitForSystemDialog } =
+    useRelockCountdown(isEnabled);
+  const isNoticeShown = secondsLeft !== null;
+
+  useEffect(() => {
+    if (isNoticeShown) {
+      AccessibilityInfo.announceForAccessibility(
+        t('access.relock.announcement'),
+      );
+    }
+  }, [isNoticeShown, t]);
+
+  // Wrapping the adapters gives every file picker and share sheet the longer timeout.
+  const wrappedAdapters = useMemo(
+    (): Adapters => ({
+      ...adapters,
+      filePicker: {
+        pickSpreadsheet: () =>
+          waitForSystemDialog(adapters.filePicker.pickSpreadsheet()),
+      },
+      fileSharer: {
+        shareCsv: (fileName, bytes) =>
+          waitForSystemDialog(adapters.fileSharer.shareCsv(fileName, bytes)),
+      },
+    }),
+    [adapters, waitForSystemDialog],
+  );
+
+  return (
+    <AdaptersContext value={wrappedAdapters}>
+      <ActivityContext value={reportActivity}>
+        <RelockCountdownContext value={secondsLeft}>
+          <ActivityView style={styles.fill}>
+            {children}
+            <RelockNotice />
+          </ActivityView>
+        </RelockCountdownContext>
+      </ActivityContext>
+    </AdaptersContext>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
