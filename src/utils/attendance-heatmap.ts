@@ -1,24 +1,12 @@
 import chunk from 'lodash/chunk';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
+import type { AttendanceDayCount, StudentAttendance } from '../types/api';
 import { addDays, getDayDifference } from './gym-time';
 
 const DAYS_PER_WEEK = 7;
 /** A month's label is about three columns wide. */
 const MONTH_LABEL_WEEK_COUNT = 3;
-
-export interface HeatmapDay {
-  date: string;
-  checkInCount: number;
-}
-
-export interface AttendancePeriod {
-  /** A Monday. */
-  from: string;
-  to: string;
-  /** Only the days with a check-in, earliest first. */
-  days: HeatmapDay[];
-}
 
 export interface MonthLabel {
   weekIndex: number;
@@ -30,7 +18,7 @@ export function buildHeatmapWeeks({
   from,
   to,
   days,
-}: AttendancePeriod): HeatmapDay[][] {
+}: StudentAttendance): AttendanceDayCount[][] {
   const countsByDate = new Map(days.map(day => [day.date, day.checkInCount]));
   const allDays = range(getDayDifference(from, to) + 1).map(dayIndex => {
     const date = addDays(from, dayIndex);
@@ -40,7 +28,7 @@ export function buildHeatmapWeeks({
 }
 
 /** The weeks in which a month starts, except those too near the end to hold a label. */
-export function listMonthLabels(weeks: HeatmapDay[][]): MonthLabel[] {
+export function listMonthLabels(weeks: AttendanceDayCount[][]): MonthLabel[] {
   return weeks
     .slice(0, 1 - MONTH_LABEL_WEEK_COUNT)
     .flatMap((week, weekIndex) =>
@@ -52,7 +40,7 @@ export function listMonthLabels(weeks: HeatmapDay[][]): MonthLabel[] {
 
 /** The weekly average leaves out the time before the student joined or first attended. */
 export function summarizeAttendance(
-  { from, to, days }: AttendancePeriod,
+  { from, to, days }: StudentAttendance,
   joinDate: string,
 ): { classCount: number; classesPerWeek: number } {
   const firstClassDate = days[0]?.date ?? to;

@@ -1,10 +1,8 @@
 import { v5 as createNameBasedUuid } from 'uuid';
-import type { Belt, Student } from '../types/api';
+import type { AwardKind, Belt, Student } from '../types/api';
 import type { Progress } from './progress';
 
 const AWARD_ID_NAMESPACE = '6f0c1f0e-5d0b-4a63-9a57-3c8e1b7d42a9';
-
-export type AwardKind = 'stripe' | 'belt';
 
 export interface PlannedAward {
   id: string;
@@ -16,8 +14,17 @@ export interface PlannedAward {
 }
 
 /** `ladder` is sorted by `order`. Undefined for the top belt. */
-export function findNextBelt(belt: Belt, ladder: Belt[]): Belt | undefined {
+function findNextBelt(belt: Belt, ladder: Belt[]): Belt | undefined {
   return ladder[ladder.findIndex(({ id }) => id === belt.id) + 1];
+}
+
+/** The belt that the student holds after the award, unless staff choose another. */
+export function getDefaultAwardBelt(
+  kind: AwardKind,
+  belt: Belt,
+  ladder: Belt[],
+): Belt | undefined {
+  return kind === 'stripe' ? belt : findNextBelt(belt, ladder);
 }
 
 /** What the student is working towards. Null with every stripe of the top belt. */

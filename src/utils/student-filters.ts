@@ -1,6 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import type { Belt, Student } from '../types/api';
-import type { AwardKind } from './awards';
+import type { AwardKind, Belt, Student } from '../types/api';
 import { getDayDifference, getGymDate } from './gym-time';
 import type { RosterEntry } from './names';
 import type { Progress } from './progress';
