@@ -44,7 +44,6 @@ export function getSessionId(slot: Pick<ClassSlot, 'id'>, date = TODAY) {
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   // One for each worker, so that a test can move the server's clock.
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
     async ({}, provide) => {
       const server = await startThrowawayServer();
       await provide(server);
