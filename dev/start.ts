@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import concurrently from 'concurrently';
 import { getFreePort } from './ports';
 import { startDevelopmentPreview } from './preview/preview-server';
@@ -11,6 +12,8 @@ import {
 } from './settings';
 import { reportFailure } from './setup-error';
 import { addTestLogins, describeTestLogins } from './test-logins';
+
+const HEALTH_POLL_INTERVAL_MS = 250;
 
 /** Creates, migrates and seeds the database, and returns the lines that describe its test logins. */
 async function prepareDatabase(): Promise<string[]> {
@@ -57,6 +60,18 @@ async function runServerAndMetro(
   });
 }
 
+async function waitUntilHealthy(serverUrl: string): Promise<void> {
+  const isHealthy = (): Promise<boolean> =>
+    fetch(`${serverUrl}/health`).then(
+      response => response.ok,
+      () => false,
+    );
+  while (!(await isHealthy())) {
+    // The timer must not keep this process alive after the server has failed to start.
+    await setTimeout(HEALTH_POLL_INTERVAL_MS, null, { ref: false });
+  }
+}
+
 async function startDevelopment(): Promise<void> {
   const host = process.env.HOST || LOOPBACK_HOST;
   const serverPort = await getFreePort('PORT', 3000, host);
@@ -66,19 +81,17 @@ async function startDevelopment(): Promise<void> {
 
   const serverUrl = `http://${host}:${serverPort}`;
   const preview = await startDevelopmentPreview(previewPort, serverUrl);
-  const processesStopped = runServerAndMetro(host, serverPort, metroPort);
-  console.log(
-    [
-      '',
-      `Browser preview  ${preview.url}`,
-      `Server           ${serverUrl}`,
-      `Metro            http://${host}:${metroPort}`,
-      '',
-      ...testLoginLines,
-      '',
-    ].join('\n'),
+  const summaryLines = [
+    `Browser preview  ${preview.url}`,
+    `Server           ${serverUrl}`,
+    `Metro            http://${host}:${metroPort}`,
+    '',
+    ...testLoginLines,
+  ];
+  void waitUntilHealthy(serverUrl).then(() =>
+    console.log(`\n${summaryLines.join('\n')}\n`),
   );
-  await processesStopped;
+  await runServerAndMetro(host, serverPort, metroPort);
   await preview.stop();
 }
 

@@ -1,15 +1,12 @@
 import type { BrowserContext, ConsoleMessage } from '@playwright/test';
 
-/** react-native-web reports these for APIs that exist on a phone only. */
-const WEB_RENDERER_MESSAGES = [
-  /^Animated: `useNativeDriver` is not supported/,
-  /^BackHandler is not supported on web/,
-];
+/** react-native-web logs this for each listener of Android's back button. */
+const BACK_HANDLER_MESSAGE = /^BackHandler is not supported on web/;
 
 /** Collects console errors and warnings, uncaught errors and requests to other hosts. */
 export class PageProblems {
   private readonly descriptions: string[] = [];
-  private readonly expectedPatterns = [...WEB_RENDERER_MESSAGES];
+  private readonly expectedPatterns = [BACK_HANDLER_MESSAGE];
 
   constructor(private readonly previewUrl: string) {}
 

@@ -22,6 +22,7 @@ export const browserAdapters: Adapters = {
   filePicker,
   fileSharer,
   pushGateway: createFakePushGateway(window),
+  hasNativeAnimationDriver: false,
   Gradient: BrowserGradient,
   DateTimePicker: BrowserDateTimePicker,
 };
