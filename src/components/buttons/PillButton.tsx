@@ -24,6 +24,7 @@ export interface ButtonAction {
 }
 
 interface PillButtonProps extends ButtonAction {
+  accessibilityLabel?: string;
   variant?: ButtonVariant;
   isCompact?: boolean;
   isLoading?: boolean;
@@ -35,6 +36,7 @@ export function PillButton({
   label,
   icon: Icon,
   onPress,
+  accessibilityLabel = label,
   variant = 'primary',
   isCompact = false,
   isLoading = false,
@@ -45,7 +47,7 @@ export function PillButton({
   const { foreground, background } = BUTTON_COLORS[variant];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={disabled}
       onPress={isLoading ? undefined : () => onPress()}

@@ -11,6 +11,8 @@ import { Typography } from '../text/Typography';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Replaces the row's texts for a screen reader; needs `onPress`. */
+  accessibilityLabel?: string;
   titleColor?: keyof Palette;
   subtitleColor?: keyof Palette;
   numberOfLines?: number;
@@ -32,6 +34,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  accessibilityLabel,
   titleColor,
   subtitleColor = 'textMuted',
   numberOfLines,
@@ -83,6 +86,7 @@ export function ListRow({
   return (
     <Touchable
       role={role}
+      aria-label={accessibilityLabel}
       aria-checked={isChecked}
       disabled={disabled}
       onPress={() => onPress()}
