@@ -1,5 +1,5 @@
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
-import { isApiFailure } from '../services/api/api-failure';
+import { hasFailureCode } from '../services/api/api-failure';
 import type { ApiErrorCode } from '../types/api';
 import { useAsyncAction } from './useAsyncAction';
 import { useFailureMessage } from './useFailureMessage';
@@ -27,10 +27,10 @@ export function useFormSubmission<Values extends FieldValues, Output>(
       try {
         await save(values);
       } catch (error) {
-        const refusal =
-          isApiFailure(error) &&
-          error.kind === 'refused' &&
-          refusalMessages[error.code];
+        const [, refusal] =
+          Object.entries(refusalMessages).find(([code]) =>
+            hasFailureCode(error, code),
+          ) ?? [];
         if (!refusal) {
           throw error;
         }

@@ -1,16 +1,15 @@
 import { signInAgain } from '../redux/actions';
-import { useStoreDispatch, useStoreSelector } from '../redux/hooks';
-import { selectGymId } from '../redux/selectors';
+import { useGymId, useStoreDispatch } from '../redux/hooks';
 import { isSessionEnded } from '../services/api/api-failure';
 import { useChangePinMutation } from '../services/api/staff-api.generated';
-import type { Credentials } from '../services/auth/auth-requests';
+import type { LoginRequest } from '../types/api';
 
-type ChangeStaffPin = (staffPin: string, owner: Credentials) => Promise<void>;
+type ChangeStaffPin = (staffPin: string, owner: LoginRequest) => Promise<void>;
 
 /** When the session has ended, the returned function first signs the device in as `owner`. */
 export function useStaffPinChange(): ChangeStaffPin {
   const dispatch = useStoreDispatch();
-  const gymId = useStoreSelector(selectGymId) ?? '';
+  const gymId = useGymId();
   const [changePin] = useChangePinMutation();
 
   return async function changeStaffPin(staffPin, owner) {

@@ -8,7 +8,7 @@ import { PillButton } from '../../components/buttons/PillButton';
 import { Notice } from '../../components/feedback/Notice';
 import { FormTextField } from '../../components/inputs/FormTextField';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import type { Credentials } from '../../services/auth/auth-requests';
+import type { LoginRequest } from '../../types/api';
 import { SPACING } from '../../themes/metrics';
 import {
   createAccountEmailSchema,
@@ -23,7 +23,7 @@ interface CredentialsFormProps {
   notAMemberMessage: string;
   /** Lets a password manager fill the fields. Never set it on a screen that students can open. */
   allowsAutofill?: boolean;
-  onSubmit(credentials: Credentials): Promise<void>;
+  onSubmit(credentials: LoginRequest): Promise<void>;
   /** Further buttons. */
   children?: ReactNode;
 }

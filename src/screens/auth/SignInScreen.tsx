@@ -5,8 +5,7 @@ import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { signIn } from '../../redux/actions';
 import { useStoreDispatch } from '../../redux/hooks';
 import type { RefusedFailure } from '../../services/api/api-failure';
-import type { Credentials } from '../../services/auth/auth-requests';
-import type { GymMembership } from '../../types/api';
+import type { GymMembership, LoginRequest } from '../../types/api';
 import { AuthLayout } from './AuthLayout';
 import { CredentialsForm } from './CredentialsForm';
 import { GymPicker } from './GymPicker';
@@ -26,7 +25,7 @@ export function SignInScreen({ onOpenGym }: SignInScreenProps): ReactElement {
   const dispatch = useStoreDispatch();
   const [gymChoices, setGymChoices] = useState<GymMembership[] | null>(null);
 
-  async function submitCredentials(credentials: Credentials): Promise<void> {
+  async function submitCredentials(credentials: LoginRequest): Promise<void> {
     const gyms = await dispatch(signIn(credentials));
     const [firstGym] = gyms;
     if (!firstGym) {
