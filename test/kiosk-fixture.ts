@@ -83,3 +83,10 @@ export async function startKiosk(server = createGymServer()) {
   await advanceTime();
   return kiosk;
 }
+
+export type Kiosk = Awaited<ReturnType<typeof startKiosk>>;
+
+/** Captures the warnings that the test expects. */
+export function captureWarnings() {
+  return jest.spyOn(console, 'warn').mockImplementation(() => {});
+}

@@ -1,11 +1,15 @@
 import { CLOCK_OFFSET_TOLERANCE_MS } from '../../constants/sync';
 import { isPending } from '../../services/sync/operation';
-import { sendOperation } from '../../services/sync/send-operation';
+import {
+  sendOperation,
+  type SendOutcome,
+} from '../../services/sync/send-operation';
 import type { SendResult } from '../../services/sync/sync-loop';
 import {
   selectIsSignInRequired,
   selectIsStaffUnlocked,
   selectOperations,
+  selectRevision,
 } from '../selectors';
 import { staffAreaLocked } from '../slices/auth-slice';
 import {
@@ -35,6 +39,20 @@ export function lockStaffArea(): StoreThunk {
   };
 }
 
+/** `cachedRevision` is the revision of the cache when the request was sent. */
+function getAcknowledgedRevision(
+  outcome: SendOutcome,
+  cachedRevision: number,
+): number | null {
+  if (outcome.kind !== 'acknowledged') {
+    return null;
+  }
+  // A restored database counts from an older revision, so the cache would seem to include the operation.
+  return outcome.revision < cachedRevision
+    ? cachedRevision + 1
+    : outcome.revision;
+}
+
 export function sendNextOperation(): StoreThunk<Promise<SendResult>> {
   return async (dispatch, getState, { apiClient }) => {
     const operation = selectOperations(getState()).find(isPending);
@@ -49,6 +67,7 @@ export function sendNextOperation(): StoreThunk<Promise<SendResult>> {
       return 'sent';
     }
 
+    const cachedRevision = selectRevision(getState());
     const outcome = await sendOperation(apiClient, operation);
     // After a sign-out, the stored operation stays pending for the next sign-in to its gym.
     const isStillQueued = selectOperations(getState()).some(
@@ -62,8 +81,7 @@ export function sendNextOperation(): StoreThunk<Promise<SendResult>> {
         ...operation,
         attempts: operation.attempts + 1,
         lastError: outcome.kind === 'refused' ? outcome.code : null,
-        acknowledgedRevision:
-          outcome.kind === 'acknowledged' ? outcome.revision : null,
+        acknowledgedRevision: getAcknowledgedRevision(outcome, cachedRevision),
       }),
     );
     return outcome.kind === 'retry' ? 'failed' : 'sent';

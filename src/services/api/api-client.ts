@@ -19,7 +19,7 @@ export interface ApiClient {
    * Sends a request with the session's token, and repeats it once after a token refresh.
    * `createRequest` is called for each attempt, so a timestamp in the body stays current.
    */
-  send(createRequest: () => ApiRequest): Promise<ApiReply>;
+  send<Body>(createRequest: () => ApiRequest<Body>): Promise<ApiReply<Body>>;
 }
 
 export interface ApiClientOptions {

@@ -1,4 +1,5 @@
 import axios, { type AxiosAdapter, type AxiosResponse } from 'axios';
+import type { z } from 'zod';
 import {
   FILE_REQUEST_TIMEOUT_MS,
   REQUEST_TIMEOUT_MS,
@@ -9,25 +10,30 @@ import {
   UNREACHABLE_FAILURE,
 } from './api-failure';
 
-export interface ApiRequest {
+export interface ApiRequest<Body = unknown> {
   url: string;
   method?: string;
   params?: Record<string, unknown>;
   headers?: Record<string, string | undefined>;
   /** An `ArrayBuffer` is sent as `application/octet-stream`, and any other value as JSON. */
   body?: unknown;
+  /** A successful reply whose body does not match did not come from the API. */
+  replySchema?: z.ZodType<Body>;
 }
 
-export interface ApiReply {
+export interface ApiReply<Body = unknown> {
   status: number;
-  /** An `ArrayBuffer` when the request's `url` ends in `.csv`, else parsed JSON. */
-  body: unknown;
+  /** An `ArrayBuffer` when the request's `url` ends in `.csv`, else parsed JSON. Empty for a 204 or a 304. */
+  body: Body;
   etag: string | null;
 }
 
 export interface HttpClient {
   /** Rejects with an `ApiFailure` only. */
-  send(request: ApiRequest, accessToken?: string): Promise<ApiReply>;
+  send<Body>(
+    request: ApiRequest<Body>,
+    accessToken?: string,
+  ): Promise<ApiReply<Body>>;
 }
 
 export interface HttpClientOptions {
@@ -58,25 +64,34 @@ function parseErrorBytes(response: AxiosResponse<ArrayBuffer>): unknown {
     : null;
 }
 
+function isExpectedReply(
+  request: ApiRequest,
+  response: AxiosResponse,
+): boolean {
+  const { status, data } = response;
+  if (status >= 300) {
+    return status === 304 && request.headers?.['If-None-Match'] !== undefined;
+  }
+  if (request.replySchema) {
+    return request.replySchema.safeParse(data).success;
+  }
+  if (isCsvRequest(request)) {
+    return hasContentType(response, 'text/csv');
+  }
+  return status === 204 || (typeof data === 'object' && data !== null);
+}
+
 function findFailure(
   request: ApiRequest,
   response: AxiosResponse,
 ): ApiFailure | null {
-  const { status, data } = response;
-  const expectsCsv = isCsvRequest(request);
-  if (status >= 400) {
-    return parseErrorReply(
-      status,
-      expectsCsv ? parseErrorBytes(response) : data,
-    );
+  if (response.status < 400) {
+    return isExpectedReply(request, response) ? null : UNREACHABLE_FAILURE;
   }
-  if (status === 204 || status === 304) {
-    return null;
-  }
-  const hasExpectedBody = expectsCsv
-    ? hasContentType(response, 'text/csv')
-    : typeof data === 'object' && data !== null;
-  return status < 300 && hasExpectedBody ? null : UNREACHABLE_FAILURE;
+  const body = isCsvRequest(request)
+    ? parseErrorBytes(response)
+    : response.data;
+  return parseErrorReply(response.status, body);
 }
 
 export function createHttpClient(options: HttpClientOptions): HttpClient {

@@ -5,7 +5,6 @@ import type {
   SelectGymRequest,
 } from '../../types/api';
 import type { ApiRequest, HttpClient } from '../api/http-client';
-import { parseReply } from '../api/parse-reply';
 import { roleSchema, userSchema } from './account-store';
 import { type Tokens, tokensSchema } from './token-store';
 
@@ -26,8 +25,9 @@ export async function requestLogin(
     method: 'POST',
     url: '/auth/login',
     body: { email, password },
+    replySchema: loginSchema,
   });
-  return parseReply(reply, loginSchema);
+  return reply.body;
 }
 
 export async function requestTokenRefresh(
@@ -38,8 +38,9 @@ export async function requestTokenRefresh(
     method: 'POST',
     url: '/auth/refresh',
     body: { refreshToken },
+    replySchema: tokensSchema,
   });
-  return parseReply(reply, tokensSchema);
+  return reply.body;
 }
 
 /** Resolves to the device's name on the server, which keeps the name of a device that it knows. */
@@ -49,10 +50,15 @@ export async function requestGymSelection(
   body: SelectGymRequest,
 ): Promise<string> {
   const reply = await httpClient.send(
-    { method: 'POST', url: '/auth/select-gym', body },
+    {
+      method: 'POST',
+      url: '/auth/select-gym',
+      body,
+      replySchema: gymSelectionSchema,
+    },
     accessToken,
   );
-  return parseReply(reply, gymSelectionSchema).device.name;
+  return reply.body.device.name;
 }
 
 export function createLogoutRequest(): ApiRequest {

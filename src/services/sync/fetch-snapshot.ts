@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { Snapshot } from '../../types/api';
 import type { ApiClient } from '../api/api-client';
-import { UNREACHABLE_FAILURE } from '../api/api-failure';
 
 const listSchema = z.custom(Array.isArray);
 
@@ -34,13 +33,11 @@ export async function fetchSnapshot(
   const { status, body, etag } = await apiClient.send(() => ({
     url: `/gyms/${gymId}/snapshot`,
     headers: cachedEtag === null ? {} : { 'If-None-Match': cachedEtag },
+    replySchema: z.custom<Snapshot>(
+      value => isSnapshot(value) && value.gym.id === gymId,
+    ),
   }));
-  if (status === 304 && cachedEtag !== null) {
-    return null;
-  }
-  if (!isSnapshot(body) || body.gym.id !== gymId) {
-    throw UNREACHABLE_FAILURE;
-  }
   // The platform's HTTP cache may turn a 304 into a 200 with the stored body.
-  return etag !== null && etag === cachedEtag ? null : { snapshot: body, etag };
+  const isUnchanged = status === 304 || (etag !== null && etag === cachedEtag);
+  return isUnchanged ? null : { snapshot: body, etag };
 }

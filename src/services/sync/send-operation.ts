@@ -49,11 +49,14 @@ export async function sendOperation(
   operation: Operation,
 ): Promise<SendOutcome> {
   try {
-    const reply = await apiClient.send(() => createOperationRequest(operation));
-    const { data } = acknowledgementSchema.safeParse(reply.body);
-    return data?.checkIn.id === operation.checkInId
-      ? { kind: 'acknowledged', revision: data.revision }
-      : { kind: 'retry' };
+    const replySchema = acknowledgementSchema.refine(
+      ({ checkIn }) => checkIn.id === operation.checkInId,
+    );
+    const { body } = await apiClient.send(() => ({
+      ...createOperationRequest(operation),
+      replySchema,
+    }));
+    return { kind: 'acknowledged', revision: body.revision };
   } catch (error) {
     rethrowUnlessApiFailure(error);
     if (!isPermanentRefusal(error)) {
