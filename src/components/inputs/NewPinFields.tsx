@@ -4,9 +4,12 @@ import type { ReactElement } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { API_LIMITS } from '../../constants/api-limits.generated';
 import { FormTextField } from './FormTextField';
 
-const PIN_PATTERN = /^\d{4,6}$/;
+const PIN_PATTERN = new RegExp(
+  `^\\d{${API_LIMITS.staffPinMinLength},${API_LIMITS.staffPinMaxLength}}$`,
+);
 
 export interface NewPinValues {
   pin: string;
@@ -59,6 +62,7 @@ export function NewPinFields<Values extends FieldValues, Output>({
       <FormTextField
         {...sharedProps}
         name={pinName}
+        deps={[confirmationName]}
         label={t('setup.pin.label')}
         hint={t('setup.pin.hint')}
       />

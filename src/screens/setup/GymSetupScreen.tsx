@@ -1,13 +1,68 @@
-import type { ReactElement } from 'react';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/buttons/IconButton';
+import { PillButton } from '../../components/buttons/PillButton';
+import { OfflineNotice } from '../../components/feedback/OfflineNotice';
+import { SnapshotPlaceholder } from '../../components/feedback/SnapshotPlaceholder';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { useLayout } from '../../hooks/useLayout';
+import { useStoreSelector } from '../../redux/hooks';
+import { selectGym } from '../../redux/selectors';
+import type { RootStackParamList } from '../../types/navigation';
+import { GymSetupForm } from './GymSetupForm';
+import { SetupSignOutDialog } from './SetupSignOutDialog';
 
-export function GymSetupScreen(): ReactElement {
+export function GymSetupScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<RootStackParamList, 'GymSetup'>): ReactElement {
   const { t } = useTranslation();
+  const { isTablet, isShort } = useLayout();
+  const gym = useStoreSelector(selectGym);
+  const [isSigningOut, setIsSigningOut] = useState(false);
+  const isEditing = route.params?.isEditing ?? false;
+  const signOutAction = {
+    label: t('setup.signOut'),
+    icon: LogOut,
+    onPress: () => setIsSigningOut(true),
+  };
+
+  function leaveScreen(): void {
+    if (isEditing) {
+      navigation.goBack();
+    } else {
+      navigation.replace('StaffTabs', { screen: 'ScheduleTab' });
+    }
+  }
+
   return (
     <ScreenFrame>
-      <ScreenHeader title={t('setup.title')} />
+      {isEditing ? (
+        <ScreenHeader title={t('setup.editTitle')} onBack={leaveScreen} />
+      ) : (
+        <ScreenHeader
+          title={t('setup.title')}
+          subtitle={isShort ? undefined : t('setup.subtitle')}
+        >
+          {isTablet ? (
+            <PillButton {...signOutAction} variant="secondary" isCompact />
+          ) : (
+            <IconButton {...signOutAction} variant="secondary" />
+          )}
+        </ScreenHeader>
+      )}
+      <OfflineNotice />
+      {gym ? (
+        <GymSetupForm gym={gym} isEditing={isEditing} onSaved={leaveScreen} />
+      ) : (
+        <SnapshotPlaceholder />
+      )}
+      {isSigningOut && (
+        <SetupSignOutDialog onClose={() => setIsSigningOut(false)} />
+      )}
     </ScreenFrame>
   );
 }
