@@ -1,15 +1,16 @@
 import chunk from 'lodash/chunk';
 import { useTranslation } from 'react-i18next';
+import { API_LIMITS } from '../../../constants/api-limits.generated';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFailureMessage } from '../../../hooks/useFailureMessage';
 import { useGymId } from '../../../redux/hooks';
 import { hasFailureCode } from '../../../services/api/api-failure';
-import { API_LIMITS } from '../../../constants/api-limits.generated';
 import { useCreateAwardsMutation } from '../../../services/api/staff-api.generated';
+import type { ApiErrorCode } from '../../../types/api';
 import type { PlannedAward } from '../../../utils/awards';
 
 /** Refusals of an award that was planned from an outdated snapshot. */
-const OUTDATED_AWARD_CODES = [
+const OUTDATED_AWARD_CODES: ApiErrorCode[] = [
   'max_stripes_reached',
   'unknown_belt',
   'id_conflict',

@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { Sheet } from '../../../components/dialogs/Sheet';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useToast } from '../../../hooks/useToast';
 import { useGymId } from '../../../redux/hooks';
 import { useUpdateStudentMutation } from '../../../services/api/staff-api.generated';
@@ -12,11 +11,7 @@ import type { Student } from '../../../types/api';
 import { pickChangedFields } from '../../../utils/changed-fields';
 import { DeleteStudentDialog } from './DeleteStudentDialog';
 import { StudentFormFields } from './StudentFormFields';
-import {
-  describeSaveErrors,
-  useStudentForm,
-  type StudentFields,
-} from './useStudentForm';
+import { useStudentForm, type StudentFields } from './useStudentForm';
 
 interface EditStudentSheetProps {
   student: Student;
@@ -36,13 +31,16 @@ export function EditStudentSheet({
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   // Only what differs from these values is sent, so a check-in or an award made while the form is open survives.
   const [studentAtOpen] = useState(student);
-  const form = useStudentForm({
-    displayName: studentAtOpen.displayName,
-    beltId: studentAtOpen.beltId,
-    stripes: studentAtOpen.stripes,
-    classesSinceLastAward: String(studentAtOpen.classesSinceLastAward),
-    active: studentAtOpen.active,
-  });
+  const { form, submit, isPending, errorMessage } = useStudentForm(
+    {
+      displayName: studentAtOpen.displayName,
+      beltId: studentAtOpen.beltId,
+      stripes: studentAtOpen.stripes,
+      classesSinceLastAward: String(studentAtOpen.classesSinceLastAward),
+      active: studentAtOpen.active,
+    },
+    saveChanges,
+  );
 
   function describeSuccess({ displayName, active }: StudentFields): string {
     if (active === studentAtOpen.active) {
@@ -54,7 +52,7 @@ export function EditStudentSheet({
     );
   }
 
-  const save = useAsyncAction(async (fields: StudentFields) => {
+  async function saveChanges(fields: StudentFields): Promise<void> {
     const changes = pickChangedFields(fields, studentAtOpen);
     if (!isEmpty(changes)) {
       await updateStudent({
@@ -65,20 +63,19 @@ export function EditStudentSheet({
       showToast(describeSuccess(fields));
     }
     onClose();
-  });
-  const errors = describeSaveErrors(t, save.error);
+  }
 
   return (
     <Sheet
       title={t('students.form.editTitle')}
       hasUnsavedChanges={form.formState.isDirty}
-      errorMessage={errors.form}
+      errorMessage={errorMessage}
       onClose={onClose}
       footer={
         <PillButton
           label={t('common.save')}
-          isLoading={save.isPending}
-          onPress={form.handleSubmit(fields => save.run(fields))}
+          isLoading={isPending}
+          onPress={submit}
         />
       }
     >
@@ -86,7 +83,6 @@ export function EditStudentSheet({
         control={form.control}
         studentId={student.id}
         isNewStudent={false}
-        beltError={errors.beltId}
       />
       <PillButton
         label={t('students.delete.action')}

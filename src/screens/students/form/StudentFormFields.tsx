@@ -20,15 +20,12 @@ interface StudentFormFieldsProps {
   control: StudentForm['control'];
   studentId: string;
   isNewStudent: boolean;
-  /** The server's refusal of the rank. */
-  beltError?: string;
 }
 
 export function StudentFormFields({
   control,
   studentId,
   isNewStudent,
-  beltError,
 }: StudentFormFieldsProps): ReactElement {
   const { t } = useTranslation();
   const belts = useStoreSelector(selectBelts);
@@ -72,7 +69,7 @@ export function StudentFormFields({
       <BeltPicker
         label={t('students.form.belt')}
         hint={getBeltHint()}
-        error={beltId.fieldState.error?.message ?? beltError}
+        error={beltId.fieldState.error?.message}
         belts={belts}
         value={beltId.field.value}
         onChange={changeBelt}

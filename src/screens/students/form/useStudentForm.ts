@@ -3,13 +3,15 @@ import type { TFunction } from 'i18next';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { describeFailure } from '../../../i18n/failure-messages';
+import { API_LIMITS } from '../../../constants/api-limits.generated';
+import {
+  useFormSubmission,
+  type FormSubmission,
+} from '../../../hooks/useFormSubmission';
 import {
   createOptionalIntegerSchema,
   createTextSchema,
 } from '../../../i18n/field-schemas';
-import { hasFailureCode } from '../../../services/api/api-failure';
-import { API_LIMITS } from '../../../constants/api-limits.generated';
 
 export interface StudentFields {
   displayName: string;
@@ -48,36 +50,27 @@ function createStudentSchema(
   });
 }
 
-export function useStudentForm(defaultValues: StudentFormValues): StudentForm {
+export function useStudentForm(
+  defaultValues: StudentFormValues,
+  save: (fields: StudentFields) => Promise<void>,
+): FormSubmission & { form: StudentForm } {
   const { t } = useTranslation();
-  return useForm({
+  const form = useForm({
     defaultValues,
     resolver: zodResolver(createStudentSchema(t)),
   });
-}
-
-export interface SaveErrors {
-  beltId?: string;
-  /** A failure that belongs to no field. */
-  form?: string;
-}
-
-export function describeSaveErrors(t: TFunction, error: unknown): SaveErrors {
-  if (!error) {
-    return {};
-  }
-  if (hasFailureCode(error, 'unknown_belt')) {
-    return { beltId: t('students.form.unknownBelt') };
-  }
-  if (hasFailureCode(error, 'too_many_stripes')) {
-    return { beltId: t('students.form.tooManyStripes') };
-  }
-  if (hasFailureCode(error, 'limit_exceeded')) {
-    return {
-      form: t('students.form.limitReached', {
+  const submission = useFormSubmission(form, save, {
+    unknown_belt: { field: 'beltId', message: t('students.form.unknownBelt') },
+    too_many_stripes: {
+      field: 'beltId',
+      message: t('students.form.tooManyStripes'),
+    },
+    limit_exceeded: {
+      field: 'root',
+      message: t('students.form.limitReached', {
         limit: API_LIMITS.studentsPerGymMax,
       }),
-    };
-  }
-  return { form: describeFailure(t, error) };
+    },
+  });
+  return { form, ...submission };
 }
