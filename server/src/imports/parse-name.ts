@@ -10,7 +10,8 @@ const NOT_A_NAME_PATTERNS = [
   /^(grand |sub)?totals?\b/i,
   /^(generated|exported|printed|report|source|page \d)\b/i,
   /^\d+ (students|members|rows|records)\b/i,
-  /^(#|\*|[-=_ ]+$)/,
+  /^[#*]/,
+  /^[^\p{L}\p{N}]+$/u,
   /^\S+@\S+\.\S+$/,
   /^[\d(][\d ()/.-]*$/,
 ];

@@ -2,7 +2,9 @@ import { splitStripes } from './parse-rank.js';
 import { getTermKey, indexTerms, listTerms } from './text-keys.js';
 
 const PLACEHOLDER_PATTERN = /^([-–—]+|#?n\/?a|null)$/i;
-/** A spreadsheet may format a whole number as "7.00" or "7,0". "1.000" is ambiguous and is refused. */
+/** Matches the separator of "1,234" and "1.234". "7.000" could be 7 or 7,000, so it stays and is refused. */
+const THOUSANDS_SEPARATOR_PATTERN = /(?<=^\d{1,3})[., ](?!000)(?=\d{3}(?!\d))/;
+/** A spreadsheet may format a whole number as "7.00" or "7,0". */
 const COUNT_PATTERN =
   /^'?\+?(\d{1,9})(?:[.,]0{1,2})?(?: ?(?:class(?:es)?|clases?|aulas?))?$/i;
 
@@ -30,7 +32,10 @@ export function clearPlaceholder(text: string): string {
 
 /** Returns undefined when `text` is not a whole number. */
 export function parseCount(text: string): number | undefined {
-  const digits = COUNT_PATTERN.exec(text)?.[1];
+  const plainText = text
+    .normalize('NFKC')
+    .replace(THOUSANDS_SEPARATOR_PATTERN, '');
+  const digits = COUNT_PATTERN.exec(plainText)?.[1];
   return digits === undefined ? undefined : Number(digits);
 }
 

@@ -48,8 +48,24 @@ it.each([
 });
 
 it.each([
+  ['7,00', 7],
+  ['７', 7],
+  ['7 classes', 7],
+  ['1,234', 1234],
+  ['1.234', 1234],
+  ['1 234', 1234],
+])('reads the class count "%s"', async (text, classesSinceLastAward) => {
+  const { rows } = await previewFile(
+    `Name;Att. Since Test\nErin Walsh;${text}`,
+  );
+
+  expect(rows).toMatchObject([{ classesSinceLastAward }]);
+});
+
+it.each([
   [',Blue,,,', 'name_missing', ''],
   [`${'Long '.repeat(9)},Blue,,,`, 'name_too_long', ''],
+  ['=====,,,,', 'not_a_student', ''],
   ['erin@example.com,Blue,,,', 'not_a_student', ''],
   ['Walsh, Erin,Blue,1,2,active', 'extra_cells', ''],
   ['Erin Walsh,Coral,,,', 'rank_unknown', 'Coral'],
