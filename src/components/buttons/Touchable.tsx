@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useActivityReporter } from '../../hooks/useIdleTimeout';
 import { DISABLED_OPACITY, PRESSED_OPACITY } from '../../themes/metrics';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -15,12 +16,19 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 /** A button with pressed and disabled feedback. */
 export function Touchable({
   style,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const reportActivity = useActivityReporter();
   return (
     <Pressable
       role="button"
       {...pressableProps}
+      onPress={event => {
+        // A screen reader activates a button without a touch.
+        reportActivity();
+        onPress?.(event);
+      }}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

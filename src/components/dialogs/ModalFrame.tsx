@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useTheme } from '../../hooks/useTheme';
 import { SPACING } from '../../themes/metrics';
+import { RelockNotice } from '../feedback/RelockNotice';
 import { ToastHost } from '../feedback/ToastHost';
 import { ActivityView } from '../layout/ActivityView';
 
@@ -67,6 +68,7 @@ export function ModalFrame({
           <View style={[styles.fill, !isFullScreen && styles.centered]}>
             {children}
           </View>
+          <RelockNotice />
         </ActivityView>
       </KeyboardAvoidingView>
       <ToastHost />

@@ -1,25 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
 import range from 'lodash/range';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useKioskLayout } from '../../hooks/useKioskLayout';
 import { createStyleHook } from '../../hooks/useTheme';
-import { requestSync } from '../../redux/actions';
-import { useStoreDispatch, useStoreSelector } from '../../redux/hooks';
+import { useStoreSelector } from '../../redux/hooks';
 import {
   selectActiveRoster,
+  selectGym,
   selectHasSnapshot,
   selectSyncStatus,
 } from '../../redux/selectors';
-import { UNREACHABLE_FAILURE } from '../../services/api/api-failure';
 import { RADIUS } from '../../themes/metrics';
+import type { RootNavigation } from '../../types/navigation';
 import { TILE_GAP } from '../../utils/grid-layout';
 import { PillButton } from '../buttons/PillButton';
 import { EmptyState } from '../feedback/EmptyState';
-import { ErrorState } from '../feedback/ErrorState';
+import { SnapshotPlaceholder } from '../feedback/SnapshotPlaceholder';
 import { ScrollBody } from '../layout/ScrollBody';
 
 const SKELETON_ROW_COUNT = 4;
@@ -59,7 +59,8 @@ export function GridPlaceholder({
   onClearQuery,
 }: GridPlaceholderProps): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useStoreDispatch();
+  const navigation = useNavigation<RootNavigation>();
+  const hasPin = useStoreSelector(state => !!selectGym(state)?.staffPinHash);
   const hasSnapshot = useStoreSelector(selectHasSnapshot);
   const hasStudents = useStoreSelector(
     state => selectActiveRoster(state).length > 0,
@@ -67,20 +68,13 @@ export function GridPlaceholder({
   const hasFailed = useStoreSelector(
     state => selectSyncStatus(state).hasFirstSnapshotFailed,
   );
-  const retry = useAsyncAction(() => dispatch(requestSync()));
 
   if (!hasSnapshot && !hasFailed) {
     return <SkeletonGrid />;
   }
   return (
     <ScrollBody>
-      {!hasSnapshot && (
-        <ErrorState
-          error={UNREACHABLE_FAILURE}
-          isRetrying={retry.isPending}
-          onRetry={retry.run}
-        />
-      )}
+      {!hasSnapshot && <SnapshotPlaceholder />}
       {hasSnapshot && !hasStudents && (
         <EmptyState
           icon={Users}
@@ -101,6 +95,13 @@ export function GridPlaceholder({
             onPress={onClearQuery}
           />
         </EmptyState>
+      )}
+      {!hasPin && !hasStudents && (
+        <PillButton
+          label={t('kiosk.openStaffArea')}
+          variant="link"
+          onPress={() => navigation.navigate('StaffPin')}
+        />
       )}
     </ScrollBody>
   );

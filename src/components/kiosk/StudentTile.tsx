@@ -15,8 +15,12 @@ import { fitText, type TextFit } from '../../utils/text-fit';
 import { MiniBelt } from '../belts/MiniBelt';
 
 const TILE_PADDING = SPACING.lg;
-const FIRST_NAME_FONT_SIZE = { min: 14, max: 25 };
-const REMAINDER_FONT_SIZE = { min: 12, max: 16 };
+const FIRST_NAME_FONT_SIZE = 25;
+/** Leaves room for the rest of a long name to wrap. */
+const REDUCED_FIRST_NAME_FONT_SIZE = 18;
+const MIN_FIRST_NAME_FONT_SIZE = 14;
+const REMAINDER_FONT_SIZE = 16;
+const MIN_REMAINDER_FONT_SIZE = 12;
 const MAX_LINE_COUNT = 4;
 
 interface StudentTileProps {
@@ -52,13 +56,17 @@ export const StudentTile = memo(function StudentTile({
   const { tileWidth, tileHeight, fontScale } = layout;
   const textWidth = tileWidth - 2 * TILE_PADDING;
   const { firstName, remainder } = splitName(student.displayName);
-  const firstNameFit = fitText(firstName, textWidth, {
-    ...FIRST_NAME_FONT_SIZE,
-    max: FIRST_NAME_FONT_SIZE.max * fontScale,
-  });
   const remainderFit = fitText(remainder, textWidth, {
-    ...REMAINDER_FONT_SIZE,
-    max: Math.min(firstNameFit.fontSize, REMAINDER_FONT_SIZE.max * fontScale),
+    min: MIN_REMAINDER_FONT_SIZE,
+    max: REMAINDER_FONT_SIZE * fontScale,
+  });
+  const maxFirstNameSize =
+    remainderFit.lineCount > 1
+      ? REDUCED_FIRST_NAME_FONT_SIZE
+      : FIRST_NAME_FONT_SIZE;
+  const firstNameFit = fitText(firstName, textWidth, {
+    min: MIN_FIRST_NAME_FONT_SIZE,
+    max: maxFirstNameSize * fontScale,
   });
 
   return (
@@ -83,7 +91,7 @@ export const StudentTile = memo(function StudentTile({
     >
       <Text
         allowFontScaling={false}
-        numberOfLines={MAX_LINE_COUNT}
+        numberOfLines={MAX_LINE_COUNT - 1}
         style={[
           styles.firstName,
           getFitStyle(firstNameFit),
@@ -94,7 +102,7 @@ export const StudentTile = memo(function StudentTile({
       </Text>
       <Text
         allowFontScaling={false}
-        numberOfLines={2}
+        numberOfLines={Math.max(1, MAX_LINE_COUNT - firstNameFit.lineCount)}
         style={[
           styles.remainder,
           getFitStyle(remainderFit),
@@ -127,7 +135,11 @@ const useStyles = createStyleHook(colors => ({
     letterSpacing: -0.3,
     color: colors.text,
   },
-  remainder: { flex: 1, fontFamily: FONTS.regular, color: colors.textMuted },
+  remainder: {
+    marginBottom: 'auto',
+    fontFamily: FONTS.regular,
+    color: colors.textMuted,
+  },
   checkedInText: { color: colors.onAccent },
   tick: {
     position: 'absolute',

@@ -8,6 +8,7 @@ import { useStoreDispatch } from '../../redux/hooks';
 import { IconButton } from '../buttons/IconButton';
 import { PillButton, type ButtonAction } from '../buttons/PillButton';
 import { OfflineNotice } from '../feedback/OfflineNotice';
+import { SignInRequiredNotice } from '../feedback/SignInRequiredNotice';
 import { ScreenHeader } from './ScreenHeader';
 
 const MIN_WIDTH_FOR_KIOSK_LABEL = 380;
@@ -55,6 +56,7 @@ export function TabHeader({
         )}
       </ScreenHeader>
       <OfflineNotice />
+      <SignInRequiredNotice />
     </>
   );
 }

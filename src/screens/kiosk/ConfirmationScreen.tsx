@@ -31,7 +31,7 @@ import { fitText } from '../../utils/text-fit';
 
 const TINT_OPACITIES = [0.3, 0.08, 0];
 const TINT_LOCATIONS = [0, 0.45, 1];
-const MIN_NAME_SIZE_RATIO = 0.6;
+const MIN_NAME_SIZE_RATIO = 0.72;
 
 interface ConfirmationScreenProps {
   result: CheckInResult;
