@@ -91,6 +91,12 @@ export async function createAward(
         `id ${id} is already used with another studentId or kind`,
       );
     }
+    if (savedRow.revertedAt) {
+      throw new ApiError(
+        'id_conflict',
+        `id ${id} belongs to an award that was reverted`,
+      );
+    }
     return { award: convertToAward(savedRow, kind), isRepeat: true };
   }
 

@@ -1,7 +1,7 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Response } from 'express';
 import type { Executor } from '../db/database.js';
-import { checkIns, students } from '../db/schema.js';
+import { students } from '../db/schema.js';
 import { ApiError, createNotFoundError } from '../http/api-error.js';
 import { formatSessionId, type SessionKey } from '../sessions/session-id.js';
 import {
@@ -30,33 +30,49 @@ export interface CheckInResult {
 }
 
 /**
- * Returns undefined when the id is taken, or when the gym has no such student or slot. Deleted students
+ * Returns no row when the id is taken, or when the gym has no such student or slot. Deleted students
  * and slots count, and the check-in window is not checked, so that a queued check-in always lands.
  */
+export const INSERT_CHECK_IN_SQL = `
+  with slot as (
+    select * from class_slots
+    where gym_id = $1 and id = $3 and exists (select from students where gym_id = $1 and id = $5)
+  ), new_session as (
+    insert into class_sessions (gym_id, date, slot_id, title, start_time, end_time)
+    select $1, $4, $3, title, start_time, end_time from slot
+    on conflict do nothing
+  )
+  insert into check_ins (
+    gym_id, id, slot_id, session_date, student_id, source, device_id, created_at, device_created_at, status
+  )
+  select $1, $2, $3, $4, $5, $6, $7, $8, $9,
+    case when exists (
+      select from check_ins
+      where gym_id = $1 and student_id = $5 and session_date = $4 and slot_id = $3 and status = 'active'
+    ) then 'duplicate' else 'active' end::check_in_status
+  from slot
+  on conflict (gym_id, id) do nothing
+  returning status`;
+
 async function insertCheckIn(
   transaction: Executor,
   checkIn: NewCheckIn,
 ): Promise<CheckIn['status'] | undefined> {
-  const { gymId, id, studentId, session } = checkIn;
-  const { rows } = await transaction.execute<Pick<CheckInRow, 'status'>>(sql`
-    with slot as (
-      select * from class_slots
-      where gym_id = ${gymId} and id = ${session.slotId}
-        and exists (select from students where gym_id = ${gymId} and id = ${studentId})
-    ), new_session as (
-      insert into class_sessions (gym_id, date, slot_id, title, start_time, end_time)
-      select gym_id, ${session.date}, id, title, start_time, end_time from slot
-      on conflict do nothing
-    )
-    insert into ${checkIns} (gym_id, id, slot_id, session_date, student_id, source, device_id, created_at, device_created_at, status)
-    select gym_id, ${id}, id, ${session.date}, ${studentId}, ${checkIn.source}, ${checkIn.deviceId}, ${checkIn.createdAt}, ${checkIn.deviceCreatedAt},
-      case when exists (
-        select from check_ins
-        where gym_id = ${gymId} and student_id = ${studentId} and session_date = ${session.date} and slot_id = ${session.slotId} and status = 'active'
-      ) then 'duplicate' else 'active' end::check_in_status
-    from slot
-    on conflict (gym_id, id) do nothing
-    returning status`);
+  const { rows } = await transaction.$client.query<Pick<CheckInRow, 'status'>>({
+    name: 'insert_check_in',
+    text: INSERT_CHECK_IN_SQL,
+    values: [
+      checkIn.gymId,
+      checkIn.id,
+      checkIn.session.slotId,
+      checkIn.session.date,
+      checkIn.studentId,
+      checkIn.source,
+      checkIn.deviceId,
+      checkIn.createdAt.toISOString(),
+      checkIn.deviceCreatedAt?.toISOString(),
+    ],
+  });
   return rows[0]?.status;
 }
 

@@ -3,12 +3,12 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config.js';
 
-const CONNECTION_TIMEOUT_MS = 5000;
+const CONNECTION_TIMEOUT_MS = 10_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 /** The pool, or the connection of an open transaction. */
-export type Executor = NodePgDatabase;
-export type Database = Executor & { $client: pg.Pool };
+export type Executor = NodePgDatabase & { $client: Pick<pg.Pool, 'query'> };
+export type Database = NodePgDatabase & { $client: pg.Pool };
 
 export function createDatabase(config: Config, logger: Logger): Database {
   const pool = new pg.Pool({
