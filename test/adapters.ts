@@ -139,6 +139,7 @@ function createDefaultAdapters() {
 
   return {
     apiBaseUrl: 'https://api.test',
+    hasNativeAnimationDriver: true,
     httpAdapter: async () => {
       throw new Error('Pass server.createHttpAdapter() as httpAdapter');
     },

@@ -99,12 +99,15 @@ export function createInMemoryServer(
     record.revision += 1;
   }
 
-  function updateStudent(studentId: string, changes: Partial<Student>) {
-    updateGym(() => {
-      record.students = record.students.map(student =>
-        student.id === studentId ? { ...student, ...changes } : student,
-      );
-    });
+  function updateStudent(
+    studentId: string,
+    changes: Partial<Student>,
+    gymRecord = record,
+  ) {
+    gymRecord.students = gymRecord.students.map(student =>
+      student.id === studentId ? { ...student, ...changes } : student,
+    );
+    gymRecord.revision += 1;
   }
 
   registerRoute('GET', '/gyms/{gymId}/snapshot', getSnapshot);
@@ -160,13 +163,17 @@ export function createInMemoryServer(
       });
     },
 
-    awardStripe(studentId: string) {
-      const student = record.students.find(({ id }) => id === studentId);
-      updateStudent(studentId, {
-        stripes: (student?.stripes ?? 0) + 1,
-        classesSinceLastAward: 0,
-        lastAwardAt: new Date(state.getNowMs()).toISOString(),
-      });
+    awardStripe(studentId: string, gymRecord = record) {
+      const student = gymRecord.students.find(({ id }) => id === studentId);
+      updateStudent(
+        studentId,
+        {
+          stripes: (student?.stripes ?? 0) + 1,
+          classesSinceLastAward: 0,
+          lastAwardAt: new Date(state.getNowMs()).toISOString(),
+        },
+        gymRecord,
+      );
     },
 
     /** The next request of each device gets 401, and its refresh succeeds. */

@@ -102,6 +102,8 @@ export function createSyncLoop(steps: SyncSteps): SyncLoop {
 
   function handleTick(): void {
     tickCount += 1;
+    // A run that ended in an exception has scheduled no retry.
+    void sendOperations();
     if (
       tickCount % TICKS_PER_IDLE_REFRESH === 0 ||
       steps.needsFrequentRefresh()
