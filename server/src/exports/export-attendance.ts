@@ -1,6 +1,5 @@
 import type { Readable } from 'node:stream';
 import { and, between, eq } from 'drizzle-orm';
-import { DateTime } from 'luxon';
 import { addDays } from '../calendar.js';
 import type { Executor } from '../db/database.js';
 import { checkIns, classSessions, students } from '../db/schema.js';
@@ -90,15 +89,19 @@ async function listAttendanceRows(
       checkIns.createdAt,
       checkIns.id,
     );
+  // The Swedish format is `yyyy-MM-dd HH:mm`. Luxon takes several times as long for each row.
+  const timeFormat = new Intl.DateTimeFormat('sv-SE', {
+    timeZone: gym.timeZone,
+    dateStyle: 'short',
+    timeStyle: 'short',
+  });
   return rows.map(row => [
     row.date,
     row.title,
     row.startTime,
     row.endTime,
     row.studentName ?? DELETED_STUDENT_NAME,
-    DateTime.fromJSDate(row.createdAt, { zone: gym.timeZone }).toFormat(
-      'yyyy-MM-dd HH:mm',
-    ),
+    timeFormat.format(row.createdAt),
     row.source === 'kiosk' ? 'Kiosk' : 'Staff',
     row.studentId,
   ]);
