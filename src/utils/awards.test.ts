@@ -1,6 +1,6 @@
 import { buildBelt, buildGym, buildStudent } from '../../test/builders';
 import type { Belt } from '../types/api';
-import { getDefaultAwardBelt, getDueAward, planAward } from './awards';
+import { findNextBelt, getDueAward, planAward } from './awards';
 import { computeProgress } from './progress';
 
 const white = buildBelt({ name: 'White' });
@@ -48,17 +48,17 @@ describe('getDueAward', () => {
   });
 });
 
-describe('getDefaultAwardBelt', () => {
-  it('keeps the belt for a stripe', () => {
-    expect(getDefaultAwardBelt('stripe', white, ladder)).toBe(white);
+describe('findNextBelt', () => {
+  it('is the following belt of the ladder', () => {
+    expect(findNextBelt(white, ladder)).toBe(yellow);
   });
 
-  it('is the next belt of the ladder for a promotion', () => {
-    expect(getDefaultAwardBelt('belt', white, ladder)).toBe(yellow);
+  it('is undefined for the top belt', () => {
+    expect(findNextBelt(black, ladder)).toBeUndefined();
   });
 
-  it('is undefined for a promotion from the top belt', () => {
-    expect(getDefaultAwardBelt('belt', black, ladder)).toBeUndefined();
+  it('is undefined for a belt that has left the ladder', () => {
+    expect(findNextBelt(buildBelt(), ladder)).toBeUndefined();
   });
 });
 

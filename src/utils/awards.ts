@@ -14,17 +14,9 @@ export interface PlannedAward {
 }
 
 /** `ladder` is sorted by `order`. Undefined for the top belt. */
-function findNextBelt(belt: Belt, ladder: Belt[]): Belt | undefined {
-  return ladder[ladder.findIndex(({ id }) => id === belt.id) + 1];
-}
-
-/** The belt that the student holds after the award, unless staff choose another. */
-export function getDefaultAwardBelt(
-  kind: AwardKind,
-  belt: Belt,
-  ladder: Belt[],
-): Belt | undefined {
-  return kind === 'stripe' ? belt : findNextBelt(belt, ladder);
+export function findNextBelt(belt: Belt, ladder: Belt[]): Belt | undefined {
+  const index = ladder.findIndex(({ id }) => id === belt.id);
+  return index === -1 ? undefined : ladder[index + 1];
 }
 
 /** What the student is working towards. Null with every stripe of the top belt. */

@@ -12,7 +12,7 @@ import { useStoreSelector } from '../../../redux/hooks';
 import { selectBelts } from '../../../redux/selectors';
 import { SPACING } from '../../../themes/metrics';
 import type { AwardKind, Belt, Student } from '../../../types/api';
-import { getDefaultAwardBelt, planAward } from '../../../utils/awards';
+import { findNextBelt, planAward } from '../../../utils/awards';
 import { useSaveAwards } from './useSaveAwards';
 
 /** The student as they were when the dialog opened, so that a sync cannot turn a retry into a second award. */
@@ -37,7 +37,7 @@ export function AwardDialog({
   const showToast = useToast();
   const ladder = useStoreSelector(selectBelts);
   const [newBeltId, setNewBeltId] = useState(
-    getDefaultAwardBelt(kind, belt, ladder)?.id ?? null,
+    kind === 'stripe' ? belt.id : (findNextBelt(belt, ladder)?.id ?? null),
   );
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const newBelt = ladder.find(({ id }) => id === newBeltId);

@@ -2,82 +2,40 @@ import Award from 'lucide-react-native/icons/award';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
-import { Dialog } from '../../../components/dialogs/Dialog';
 import { Sheet } from '../../../components/dialogs/Sheet';
 import { ChoiceRow } from '../../../components/inputs/ChoiceRow';
 import { StudentChecklist } from '../../../components/students/StudentChecklist';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useLayout } from '../../../hooks/useLayout';
-import { useToast } from '../../../hooks/useToast';
-import { useStoreSelector } from '../../../redux/hooks';
-import { selectBelts } from '../../../redux/selectors';
-import type { AwardKind, Belt } from '../../../types/api';
-import {
-  getDefaultAwardBelt,
-  planAward,
-  type PlannedAward,
-} from '../../../utils/awards';
+import { useProgressText } from '../../../hooks/useProgressText';
 import type { StudentSummary } from '../../../utils/student-filters';
 import { describeLastAward } from '../describe-last-award';
 import { useGymDay } from '../useGymDay';
-import { useSaveAwards } from './useSaveAwards';
-
-function planDueAward(
-  { student, belt, dueAward }: StudentSummary,
-  ladder: Belt[],
-): PlannedAward | null {
-  const newBelt = dueAward && getDefaultAwardBelt(dueAward, belt, ladder);
-  return newBelt ? planAward(student, dueAward, newBelt) : null;
-}
-
-function countAwards(awards: PlannedAward[], kind: AwardKind): number {
-  return awards.filter(award => award.kind === kind).length;
-}
+import { GradingDialog } from './GradingDialog';
 
 interface GradingSheetProps {
   readyStudents: StudentSummary[];
   onClose(): void;
 }
 
-/** Gives each selected student the stripe or the next belt that they are due. */
+/** Selects the students who get the stripe or the belt that they are due. */
 export function GradingSheet({
   readyStudents,
   onClose,
 }: GradingSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { formatRank } = useFormatters();
   const { gutter } = useLayout();
-  const showToast = useToast();
+  const describeProgress = useProgressText();
   const day = useGymDay();
-  const ladder = useStoreSelector(selectBelts);
   // Fixed at opening, so that a sync cannot turn a retry into a second award.
   const [candidates] = useState(readyStudents);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const [awardsToConfirm, setAwardsToConfirm] = useState<PlannedAward[] | null>(
-    null,
-  );
+  const [isConfirming, setIsConfirming] = useState(false);
   const count = selectedIds.length;
   const isEveryoneSelected = count === candidates.length;
 
-  const { save, isPending, errorMessage } = useSaveAwards(() => {
-    showToast(t('students.grading.done', { count }));
-    onClose();
-  });
-
-  function describeCandidate(candidate: StudentSummary): string {
-    const award = planDueAward(candidate, ladder);
-    const rank = award && formatRank(award.belt.name, award.stripes);
-    return [
-      t('students.grading.outcome', { rank }),
-      describeLastAward(t, candidate.student, day),
-    ].join('\n');
-  }
-
-  function planSelectedAwards(): PlannedAward[] {
+  function listSelectedStudents(): StudentSummary[] {
     const selectedIdSet = new Set(selectedIds);
-    return candidates
-      .filter(({ student }) => selectedIdSet.has(student.id))
-      .flatMap(candidate => planDueAward(candidate, ladder) ?? []);
+    return candidates.filter(({ student }) => selectedIdSet.has(student.id));
   }
 
   return (
@@ -99,7 +57,7 @@ export function GradingSheet({
           }
           icon={Award}
           disabled={count === 0}
-          onPress={() => setAwardsToConfirm(planSelectedAwards())}
+          onPress={() => setIsConfirming(true)}
         />
       }
     >
@@ -107,7 +65,9 @@ export function GradingSheet({
         roster={candidates}
         selectedIds={selectedIds}
         onChange={setSelectedIds}
-        describeEntry={describeCandidate}
+        describeEntry={({ student, belt, progress }) =>
+          `${describeProgress(progress, belt)}\n${describeLastAward(t, student, day)}`
+        }
         emptyState={null}
         header={
           <ChoiceRow
@@ -125,19 +85,11 @@ export function GradingSheet({
           />
         }
       />
-      {awardsToConfirm && (
-        <Dialog
-          icon={Award}
-          title={t('students.grading.confirmTitle', { count })}
-          message={t('students.grading.confirmMessage', {
-            stripeCount: countAwards(awardsToConfirm, 'stripe'),
-            beltCount: countAwards(awardsToConfirm, 'belt'),
-          })}
-          errorMessage={errorMessage}
-          confirmLabel={t('students.grading.action')}
-          isPending={isPending}
-          onConfirm={() => save(awardsToConfirm)}
-          onClose={() => setAwardsToConfirm(null)}
+      {isConfirming && (
+        <GradingDialog
+          students={listSelectedStudents()}
+          onAwarded={onClose}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Sheet>
