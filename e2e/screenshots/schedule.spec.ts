@@ -73,6 +73,6 @@ test('cancellations', async ({ page, sampleGym, capture }) => {
 
   await getButton(page, 'Close').tap();
   await goOffline(page);
-  await expect(page.getByText(/^You're offline/)).toBeVisible();
+  await expect(page.getByText(/^You're offline/).last()).toBeVisible();
   await capture('schedule-cancelled-offline');
 });

@@ -6,8 +6,7 @@ import { v4 as createUuid } from 'uuid';
 import { PillButton } from '../../components/buttons/PillButton';
 import { Sheet } from '../../components/dialogs/Sheet';
 import { ChipGroup } from '../../components/inputs/ChipGroup';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useFailureMessage } from '../../hooks/useFailureMessage';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useToast } from '../../hooks/useToast';
 import { useGymId, useStoreSelector } from '../../redux/hooks';
 import { selectCancellations } from '../../redux/selectors';
@@ -16,7 +15,6 @@ import type { ClassSlot } from '../../types/api';
 import { getNextUncancelledDate } from '../../utils/cancellations';
 import {
   createCancellationSchema,
-  type CancellationOutput,
   type CancellationValues,
 } from './cancellation-form';
 import { DateRangeFields } from './DateRangeFields';
@@ -56,7 +54,7 @@ export function CancellationSheet({
   const scope = useController({ control: form.control, name: 'scope' }).field;
   const isOneClass = scope.value === 'oneClass';
 
-  const save = useAsyncAction(async (fields: CancellationOutput) => {
+  const submission = useFormSubmission(form, async fields => {
     await createCancellation({
       gymId,
       createCancellationRequest: { ...fields, id },
@@ -64,18 +62,17 @@ export function CancellationSheet({
     showToast(t(`schedule.cancel.${scope.value}.saved`));
     onClose();
   });
-  const errorMessage = useFailureMessage(save.error);
 
   return (
     <Sheet
       title={t('schedule.cancel.title')}
       hasUnsavedChanges={form.formState.isDirty}
-      errorMessage={errorMessage}
+      errorMessage={submission.errorMessage}
       footer={
         <PillButton
           label={t(`schedule.cancel.${scope.value}.confirm`)}
-          isLoading={save.isPending}
-          onPress={form.handleSubmit(fields => save.run(fields))}
+          isLoading={submission.isPending}
+          onPress={submission.submit}
         />
       }
       onClose={onClose}

@@ -38,7 +38,7 @@ export function ScheduleTab({
   navigation,
 }: BottomTabScreenProps<StaffTabParamList, 'ScheduleTab'>): ReactElement {
   const { t } = useTranslation();
-  const { isWideTablet, width, fontScale } = useLayout();
+  const { isTablet, isWideTablet, width, fontScale } = useLayout();
   const hasSnapshot = useStoreSelector(selectHasSnapshot);
   const hasStudents = useStoreSelector(state => selectRoster(state).length > 0);
   const slots = useStoreSelector(selectSlots);
@@ -56,10 +56,13 @@ export function ScheduleTab({
     icon: Plus,
     onPress: () => setSlotTarget({}),
   };
-  const subtitle = t('schedule.subtitle', {
-    count: slots.length,
-    city: getTimeZoneCity(timeZone),
-  });
+  const subtitle = t(
+    isTablet ? 'schedule.classCountInCity' : 'schedule.classCount',
+    {
+      count: slots.length,
+      city: getTimeZoneCity(timeZone),
+    },
+  );
 
   return (
     <ScreenFrame isInTab>

@@ -2,8 +2,9 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowGroup } from '../../components/layout/Card';
-import { ListRow } from '../../components/layout/ListRow';
+import { StyleSheet, View } from 'react-native';
+import { PillButton } from '../../components/buttons/PillButton';
+import { SPACING } from '../../themes/metrics';
 import type { ClassSlot } from '../../types/api';
 import { CancellationSheet } from './CancellationSheet';
 import { DeleteSlotDialog } from './DeleteSlotDialog';
@@ -24,21 +25,23 @@ export function SlotActions({
   const closeModal = (): void => setOpenModal(null);
   return (
     <>
-      <RowGroup>
-        <ListRow
+      <View style={styles.buttons}>
+        <PillButton
+          label={t('schedule.slot.cancelDate')}
           icon={CalendarOff}
-          title={t('schedule.slot.cancelDate')}
-          hasChevron
+          variant="secondary"
+          isCompact
           onPress={() => setOpenModal('cancel')}
         />
-        <ListRow
+        <PillButton
+          label={t('common.delete')}
+          accessibilityLabel={t('schedule.slot.delete')}
           icon={Trash}
-          iconColor="danger"
-          title={t('schedule.slot.delete')}
-          titleColor="danger"
+          variant="dangerLink"
+          isCompact
           onPress={() => setOpenModal('delete')}
         />
-      </RowGroup>
+      </View>
       {openModal === 'cancel' && (
         <CancellationSheet slot={slot} today={today} onClose={closeModal} />
       )}
@@ -52,3 +55,12 @@ export function SlotActions({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+});

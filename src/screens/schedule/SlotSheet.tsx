@@ -93,6 +93,7 @@ export function SlotSheet({
       }
       onClose={onClose}
     >
+      {slot && <SlotActions slot={slot} today={today} onDeleted={onClose} />}
       <FormTextField
         control={form.control}
         name="title"
@@ -104,7 +105,6 @@ export function SlotSheet({
       <WeekdayField form={form} allowsSeveral={!slot} />
       <SlotTimeFields form={form} />
       <CheckInWindowFields form={form} />
-      {slot && <SlotActions slot={slot} today={today} onDeleted={onClose} />}
     </Sheet>
   );
 }

@@ -3,10 +3,14 @@ import xor from 'lodash/xor';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/inputs/Chip';
+import { View } from 'react-native';
+import { Touchable } from '../../components/buttons/Touchable';
 import { FieldFrame } from '../../components/inputs/FieldFrame';
+import { Typography } from '../../components/text/Typography';
 import { useFormatters } from '../../hooks/useFormatters';
+import { createStyleHook } from '../../hooks/useTheme';
+import { MIN_TOUCH_TARGET, RADIUS } from '../../themes/metrics';
+import { MAX_DISPLAY_FONT_SCALE } from '../../themes/typography';
 import { WEEKDAYS } from '../../utils/slot-times';
 import type { SlotForm } from './slot-form';
 
@@ -20,6 +24,7 @@ export function WeekdayField({
   allowsSeveral,
 }: WeekdayFieldProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatWeekday } = useFormatters();
   const { field, fieldState } = useController({
     control: form.control,
@@ -42,23 +47,45 @@ export function WeekdayField({
       <View
         role={allowsSeveral ? 'group' : 'radiogroup'}
         aria-label={label}
-        style={styles.chips}
+        style={styles.days}
       >
-        {WEEKDAYS.map(weekday => (
-          <Chip
-            key={weekday}
-            role={allowsSeveral ? 'checkbox' : 'radio'}
-            label={formatWeekday(weekday, 'short')}
-            accessibilityLabel={formatWeekday(weekday, 'long')}
-            isSelected={field.value.includes(weekday)}
-            onPress={() => selectWeekday(weekday)}
-          />
-        ))}
+        {WEEKDAYS.map(weekday => {
+          const isSelected = field.value.includes(weekday);
+          return (
+            <Touchable
+              key={weekday}
+              role={allowsSeveral ? 'checkbox' : 'radio'}
+              aria-label={formatWeekday(weekday, 'long')}
+              aria-checked={isSelected}
+              onPress={() => selectWeekday(weekday)}
+              style={[styles.day, isSelected && styles.selectedDay]}
+            >
+              <Typography
+                variant="label"
+                color={isSelected ? 'background' : 'text'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+              >
+                {formatWeekday(weekday, 'short')}
+              </Typography>
+            </Touchable>
+          );
+        })}
       </View>
     </FieldFrame>
   );
 }
 
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-});
+// Seven equal buttons fit a 360 pt screen in one row, which chips do not.
+const useStyles = createStyleHook(colors => ({
+  days: { flexDirection: 'row', gap: 3 },
+  day: {
+    flex: 1,
+    minHeight: MIN_TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.input,
+    backgroundColor: colors.surfaceRaised,
+  },
+  selectedDay: { backgroundColor: colors.text },
+}));

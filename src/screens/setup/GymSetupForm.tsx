@@ -90,6 +90,23 @@ export function GymSetupForm({
     }
   }, [isSaved]);
 
+  const errorMessage = save.error
+    ? describeSetupFailure(t, save.error)
+    : formState.errors.belts?.message;
+  // In one column the button follows the ladder, so that a new owner sees the preselected belts before saving.
+  const isFooterPinned = isTablet || (isEditing && !isShort);
+  const footer = (
+    <View style={styles.footer}>
+      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+      <PillButton
+        label={t(isEditing ? 'common.save' : 'setup.saveAndContinue')}
+        isLoading={save.isPending}
+        onPress={handleSubmit(values => save.run(values), save.clearError)}
+        style={isTablet && styles.trailingButton}
+      />
+    </View>
+  );
+
   return (
     <>
       <ScrollBody contentStyle={isTablet ? styles.columns : styles.sections}>
@@ -142,27 +159,13 @@ export function GymSetupForm({
             )}
           />
         </View>
+        {!isFooterPinned && footer}
       </ScrollBody>
-      <View
-        style={[
-          styles.footer,
-          isShort && styles.shortFooter,
-          { paddingHorizontal: gutter },
-        ]}
-      >
-        {formState.errors.belts?.message ? (
-          <Notice tone="danger" message={formState.errors.belts.message} />
-        ) : null}
-        {save.error ? (
-          <Notice tone="danger" message={describeSetupFailure(t, save.error)} />
-        ) : null}
-        <PillButton
-          label={t(isEditing ? 'common.save' : 'setup.saveAndContinue')}
-          isLoading={save.isPending}
-          onPress={handleSubmit(values => save.run(values))}
-          style={(isTablet || isShort) && styles.trailingButton}
-        />
-      </View>
+      {isFooterPinned && (
+        <View style={[styles.pinnedFooter, { paddingHorizontal: gutter }]}>
+          {footer}
+        </View>
+      )}
       <LeaveGuard isActive={isEditing && formState.isDirty && !isSaved} />
     </>
   );
@@ -174,12 +177,11 @@ const useStyles = createStyleHook(colors => ({
   section: { gap: SPACING.lg },
   gymColumn: { flex: 2 },
   ladderColumn: { flex: 3 },
-  footer: {
-    gap: SPACING.md,
+  footer: { gap: SPACING.md },
+  pinnedFooter: {
     paddingVertical: SPACING.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  shortFooter: { paddingVertical: SPACING.xs },
   trailingButton: { alignSelf: 'flex-end', minWidth: 220 },
 }));

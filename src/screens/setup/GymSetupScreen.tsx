@@ -1,4 +1,3 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,14 +10,14 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useLayout } from '../../hooks/useLayout';
 import { useStoreSelector } from '../../redux/hooks';
 import { selectGym } from '../../redux/selectors';
-import type { RootStackParamList } from '../../types/navigation';
+import type { RootScreenProps } from '../../types/navigation';
 import { GymSetupForm } from './GymSetupForm';
 import { SetupSignOutDialog } from './SetupSignOutDialog';
 
 export function GymSetupScreen({
   navigation,
   route,
-}: NativeStackScreenProps<RootStackParamList, 'GymSetup'>): ReactElement {
+}: RootScreenProps<'GymSetup'>): ReactElement {
   const { t } = useTranslation();
   const { isTablet, isShort } = useLayout();
   const gym = useStoreSelector(selectGym);

@@ -7,12 +7,12 @@ import {
 } from '../../components/inputs/NewPinFields';
 import { API_LIMITS } from '../../constants/api-limits.generated';
 import type { LadderPresetName } from '../../constants/ladder-presets';
+import { describeFailure } from '../../i18n/failure-messages';
 import {
   createIntegerSchema,
   createTextSchema,
 } from '../../i18n/field-schemas';
 import { hasFailureCode } from '../../services/api/api-failure';
-import { describeFailure } from '../../i18n/failure-messages';
 import type { Belt, Gym } from '../../types/api';
 import {
   convertToDraft,
