@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { PillButton } from '../../components/buttons/PillButton';
-import { Sheet } from '../../components/dialogs/Sheet';
 import { Notice } from '../../components/feedback/Notice';
 import { FormTextField } from '../../components/inputs/FormTextField';
 import {
@@ -12,7 +10,6 @@ import {
   EMPTY_NEW_PIN,
   NewPinFields,
 } from '../../components/inputs/NewPinFields';
-import { Typography } from '../../components/text/Typography';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useStaffPinChange } from '../../hooks/useStaffPinChange';
 import { useToast } from '../../hooks/useToast';
@@ -28,6 +25,7 @@ import {
   EMAIL_FIELD_PROPS,
   PASSWORD_FIELD_PROPS,
 } from '../auth/account-fields';
+import { AccountFormSheet } from '../auth/AccountFormSheet';
 
 interface NewPinSheetProps {
   onSaved(): void;
@@ -68,7 +66,7 @@ export function NewPinSheet({
       ? t('access.newPin.wrongCredentials')
       : t('common.errors.wrongPassword'),
   } as const;
-  const { submit, isPending, errorMessage } = useFormSubmission(
+  const submission = useFormSubmission(
     form,
     async ({ newPin, ...ownerCredentials }) => {
       await changeStaffPin(newPin, ownerCredentials);
@@ -83,20 +81,14 @@ export function NewPinSheet({
   );
 
   return (
-    <Sheet
+    <AccountFormSheet
       title={t('access.newPin.title')}
-      hasUnsavedChanges={form.formState.isDirty}
-      errorMessage={errorMessage}
+      message={t('access.newPin.message')}
+      submitLabel={t('access.newPin.submit')}
+      submission={submission}
+      isDirty={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <PillButton
-          label={t('access.newPin.submit')}
-          isLoading={isPending}
-          onPress={submit}
-        />
-      }
     >
-      <Typography color="textMuted">{t('access.newPin.message')}</Typography>
       {isSignInRequired && <Notice message={t('access.newPin.signInNotice')} />}
       {asksForEmail && (
         <FormTextField
@@ -116,8 +108,8 @@ export function NewPinSheet({
         control={form.control}
         pinName="newPin.pin"
         confirmationName="newPin.confirmation"
-        onSubmit={submit}
+        onSubmit={submission.submit}
       />
-    </Sheet>
+    </AccountFormSheet>
   );
 }

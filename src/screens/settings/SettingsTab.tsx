@@ -1,13 +1,76 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import { useState, type ReactElement } from 'react';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
-import { TabHeader } from '../../components/layout/TabHeader';
+import { SplitPane } from '../../components/layout/SplitPane';
+import { useLayout } from '../../hooks/useLayout';
+import { SettingsMenu } from './SettingsMenu';
+import { SettingsPane, type SettingsSection } from './SettingsPane';
 
-export function SettingsTab(): ReactElement {
-  const { t } = useTranslation();
+type SettingsStackParamList = {
+  SettingsMenu: undefined;
+  SettingsSection: { section: SettingsSection };
+};
+
+const Stack = createNativeStackNavigator<SettingsStackParamList>();
+
+function MenuScreen({
+  navigation,
+}: NativeStackScreenProps<
+  SettingsStackParamList,
+  'SettingsMenu'
+>): ReactElement {
   return (
     <ScreenFrame isInTab>
-      <TabHeader title={t('common.tabs.settings')} />
+      <SettingsMenu
+        onSelect={section =>
+          navigation.navigate('SettingsSection', { section })
+        }
+      />
     </ScreenFrame>
+  );
+}
+
+function SectionScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<
+  SettingsStackParamList,
+  'SettingsSection'
+>): ReactElement {
+  return (
+    <ScreenFrame isInTab>
+      <SettingsPane
+        section={route.params.section}
+        onBack={() => navigation.popTo('SettingsMenu')}
+      />
+    </ScreenFrame>
+  );
+}
+
+function SplitScreen(): ReactElement {
+  const [section, setSection] = useState<SettingsSection>('account');
+  return (
+    <ScreenFrame isInTab>
+      <SplitPane
+        list={<SettingsMenu selectedSection={section} onSelect={setSection} />}
+        detail={<SettingsPane key={section} section={section} />}
+      />
+    </ScreenFrame>
+  );
+}
+
+export function SettingsTab(): ReactElement {
+  const { isTablet } = useLayout();
+  if (isTablet) {
+    return <SplitScreen />;
+  }
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="SettingsMenu" component={MenuScreen} />
+      <Stack.Screen name="SettingsSection" component={SectionScreen} />
+    </Stack.Navigator>
   );
 }

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { CLOCK_WARNING_OFFSET_MS } from '../../../constants/sync';
+import { useStoreSelector } from '../../../redux/hooks';
+import {
+  selectIsSignInRequired,
+  selectSetAsideOperations,
+  selectSyncStatus,
+  selectUnreadableEntryCount,
+} from '../../../redux/selectors';
+
+export interface SyncSummary {
+  text: string;
+  tone: 'accent' | 'warning' | 'danger';
+}
+
+/** The state of syncing in one line, which names the most serious problem. */
+export function useSyncSummary(): SyncSummary {
+  const { t } = useTranslation();
+  const { isOffline, pendingOperationCount, clockOffsetMs } =
+    useStoreSelector(selectSyncStatus);
+  const isSignInRequired = useStoreSelector(selectIsSignInRequired);
+  const failedCount = useStoreSelector(
+    state =>
+      selectSetAsideOperations(state).length +
+      selectUnreadableEntryCount(state),
+  );
+
+  if (isSignInRequired) {
+    return { text: t('settings.sync.signInRequired'), tone: 'warning' };
+  }
+  if (failedCount > 0) {
+    return {
+      text: t('settings.sync.failed', { count: failedCount }),
+      tone: 'danger',
+    };
+  }
+  if (isOffline) {
+    return { text: t('common.sync.offline'), tone: 'warning' };
+  }
+  if (pendingOperationCount > 0) {
+    return {
+      text: t('common.sync.pending', { count: pendingOperationCount }),
+      tone: 'warning',
+    };
+  }
+  if (Math.abs(clockOffsetMs) > CLOCK_WARNING_OFFSET_MS) {
+    return { text: t('settings.sync.wrongClock'), tone: 'warning' };
+  }
+  return { text: t('common.sync.synced'), tone: 'accent' };
+}
