@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { TAP_GUARD_DURATION_MS } from '../src/constants/kiosk';
 import {
   expect,
   expectAccessible,
@@ -9,9 +9,8 @@ import {
   signIn,
   test,
 } from './support';
-import type { GymClock } from './support/clock';
+import { checkIn } from './support/kiosk-actions';
 
-const TAP_GUARD_MS = 600;
 const ERIN = {
   displayName: 'Erin Walsh',
   beltName: 'Blue',
@@ -19,19 +18,6 @@ const ERIN = {
   classesSinceLastAward: 7,
 };
 const THREE_NAMES = ['Aiko Tanaka', 'Ben Halloran', 'Chloe Park'];
-
-async function closeConfirmation(page: Page, clock: GymClock) {
-  await clock.runFor(TAP_GUARD_MS);
-  await page.getByTestId('confirmation').tap();
-  await clock.runFor(TAP_GUARD_MS);
-}
-
-async function checkIn(page: Page, clock: GymClock, names: string[]) {
-  for (const name of names) {
-    await getStudentTile(page, name).tap();
-    await closeConfirmation(page, clock);
-  }
-}
 
 test.describe('with one student', () => {
   test.beforeEach(async ({ page, gym, clock }) => {
@@ -98,7 +84,7 @@ test.describe('with one student', () => {
     await expect
       .poll(() => gym.listCheckedInNames(gym.sessionId))
       .toEqual(['Erin Walsh']);
-    await clock.runFor(TAP_GUARD_MS);
+    await clock.runFor(TAP_GUARD_DURATION_MS);
 
     await page.getByRole('button', { name: 'Undo' }).tap();
 

@@ -1,0 +1,95 @@
+import max from 'lodash/max';
+import { useState } from 'react';
+import { useScheduleState } from '../../../hooks/useScheduleState';
+import { useGymId, useStoreSelector } from '../../../redux/hooks';
+import {
+  selectCancellations,
+  selectSlots,
+  selectSnapshotSessions,
+} from '../../../redux/selectors';
+import { useListSessionsQuery } from '../../../services/api/staff-api.generated';
+import type { SessionSummary } from '../../../types/api';
+import {
+  getDayPage,
+  isDateCached,
+  listCachedSessions,
+  type DayPage,
+} from '../../../utils/attendance-days';
+import { getGymInstantMs } from '../../../utils/gym-time';
+
+export interface AttendanceDayView {
+  date: string;
+  today: string;
+  /** Today, or tomorrow once a window has opened before midnight. */
+  latestDate: string;
+  page: DayPage;
+  /** Undefined until they have loaded. */
+  sessions: SessionSummary[] | undefined;
+  /** The class that is open, or else the last one of the day that has started. */
+  currentSession: SessionSummary | undefined;
+  openSessionIds: string[];
+  datesWithCheckIns: string[];
+  /** The nearest earlier date that has a class. */
+  previousClassDate: string | undefined;
+  error: unknown;
+  isFetching: boolean;
+  refetch(): void;
+  selectDate(date: string): void;
+}
+
+export function useAttendanceDay(): AttendanceDayView {
+  const gymId = useGymId();
+  const { today, nowMs, timeZone, openClasses } = useScheduleState();
+  const slots = useStoreSelector(selectSlots);
+  const cancellations = useStoreSelector(selectCancellations);
+  const snapshotSessions = useStoreSelector(selectSnapshotSessions);
+  const [date, setDate] = useState(openClasses[0]?.date ?? today);
+
+  const latestDate =
+    max([today, date, ...openClasses.map(openClass => openClass.date)]) ??
+    today;
+  const page = getDayPage(date, latestDate);
+  const { currentData, error, isFetching, refetch } = useListSessionsQuery({
+    gymId,
+    from: page.from,
+    to: page.to,
+  });
+  const pageSessions = currentData?.sessions ?? [];
+  const sessions = isDateCached(date, today)
+    ? listCachedSessions(date, {
+        slots,
+        cancellations,
+        sessions: snapshotSessions,
+      })
+    : currentData?.sessions.filter(session => session.date === date);
+
+  const openSessionIds = openClasses.map(openClass => openClass.sessionId);
+  const startedSessions = sessions?.filter(
+    ({ cancelled, startTime }) =>
+      !cancelled && getGymInstantMs(date, startTime, timeZone) <= nowMs,
+  );
+
+  return {
+    date,
+    today,
+    latestDate,
+    page,
+    sessions,
+    currentSession:
+      sessions?.find(({ id }) => openSessionIds.includes(id)) ??
+      startedSessions?.at(-1),
+    openSessionIds,
+    datesWithCheckIns: pageSessions
+      .filter(session => session.checkInCount > 0)
+      .map(session => session.date),
+    previousClassDate:
+      pageSessions.find(session => session.date < date)?.date ??
+      currentData?.previousDate ??
+      undefined,
+    error,
+    isFetching,
+    refetch,
+    selectDate: selectedDate =>
+      setDate(selectedDate < latestDate ? selectedDate : latestDate),
+  };
+}
