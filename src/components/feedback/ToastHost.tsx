@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -46,8 +46,11 @@ const TOAST_CONFIG: ToastConfig = {
     ),
 };
 
-/** A modal covers the root host, so each modal mounts its own. The newest host shows the toast. */
-export function ToastHost(): ReactElement {
+/**
+ * A modal covers the root host, so each modal mounts its own. The library uses
+ * the host that rendered last, so a host must not render again with its parent.
+ */
+export const ToastHost = memo(function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Toast
@@ -56,7 +59,7 @@ export function ToastHost(): ReactElement {
       visibilityTime={TOAST_DURATION_MS}
     />
   );
-}
+});
 
 const useStyles = createStyleHook(colors => ({
   pill: {

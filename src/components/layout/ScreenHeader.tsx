@@ -7,6 +7,8 @@ import { MIN_TOUCH_TARGET, SPACING } from '../../themes/metrics';
 import { IconButton } from '../buttons/IconButton';
 import { Typography } from '../text/Typography';
 
+const MAX_LARGE_TITLE_LENGTH = 22;
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -23,7 +25,8 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { gutter, isTablet, isShort } = useLayout();
-  const isSmallTitle = isShort || (!!onBack && !isTablet);
+  const isSmallTitle =
+    isShort || (!!onBack && !isTablet) || title.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <View
       style={[
@@ -45,7 +48,7 @@ export function ScreenHeader({
         <Typography
           variant={isSmallTitle ? 'heading' : 'title'}
           role="heading"
-          numberOfLines={2}
+          numberOfLines={3}
         >
           {title}
         </Typography>

@@ -18,7 +18,7 @@ interface TypographyProps extends TextProps {
 export function Typography({
   variant = 'body',
   color = 'text',
-  align,
+  align = 'left',
   style,
   ...textProps
 }: TypographyProps): ReactElement {
