@@ -10,6 +10,11 @@ const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
 
 const AXE_SOURCE = `(setTimeout => { ${axe.source} })(window.realSetTimeout)`;
 
+/** react-native-web sets `aria-modal` on each modal, but gives only the topmost its role. */
+function isModalWithoutRole(ruleId: string, html: string): boolean {
+  return ruleId === 'aria-allowed-attr' && /^<[^>]*aria-modal=/.test(html);
+}
+
 export async function listAccessibilityViolations(
   page: Page,
 ): Promise<string[]> {
@@ -21,7 +26,9 @@ export async function listAccessibilityViolations(
     .disableRules(BROWSER_ONLY_RULES)
     .analyze();
   return violations.flatMap(({ id, nodes }) =>
-    nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
+    nodes
+      .filter(node => !isModalWithoutRole(id, node.html))
+      .map(node => `${id}: ${node.html}\n${node.failureSummary}`),
   );
 }
 

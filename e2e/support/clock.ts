@@ -29,6 +29,14 @@ async function resumeContext(context: BrowserContext): Promise<void> {
   pausedContexts.delete(context);
 }
 
+/** react-native-web animates a modal with CSS, which the page's clock does not control. */
+function finishCssAnimations(): void {
+  document
+    .getAnimations()
+    .filter(({ effect }) => effect?.getComputedTiming().endTime !== Infinity)
+    .forEach(animation => animation.finish());
+}
+
 /** Runs `action` with the animations finished and the timers paused, so that a timed screen stays open. */
 export async function runOnSettledPage(
   page: Page,
@@ -38,6 +46,7 @@ export async function runOnSettledPage(
   const wasPaused = pausedContexts.has(context);
   await pauseContext(context);
   await context.clock.runFor(LONGEST_ANIMATION_MS);
+  await page.evaluate(finishCssAnimations);
   await action();
   if (!wasPaused) {
     await resumeContext(context);
