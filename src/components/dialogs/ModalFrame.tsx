@@ -55,6 +55,7 @@ export function ModalFrame({
       supportedOrientations={ORIENTATIONS}
       onRequestClose={onRequestClose}
     >
+      <ToastHost />
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -71,7 +72,6 @@ export function ModalFrame({
           <RelockNotice />
         </ActivityView>
       </KeyboardAvoidingView>
-      <ToastHost />
     </Modal>
   );
 }

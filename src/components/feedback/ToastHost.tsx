@@ -1,10 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { memo, type ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { createStyleHook } from '../../hooks/useTheme';
+import { ToastRequestContext } from '../../hooks/useToast';
 import { RADIUS, SPACING } from '../../themes/metrics';
 import { DARK_PALETTE } from '../../themes/palettes';
 import { Typography } from '../text/Typography';
@@ -48,20 +49,26 @@ const TOAST_CONFIG: ToastConfig = {
 
 /**
  * A modal covers the root host, so each modal mounts its own. The library uses
- * the host that rendered last, so a host must not render again with its parent.
+ * the host that rendered last. Every host renders for each request and precedes
+ * its siblings, which makes that the host of the innermost modal.
  */
-export const ToastHost = memo(function ToastHost(): ReactElement {
+export function ToastHost(): ReactElement {
+  useContext(ToastRequestContext);
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      topOffset={insets.top + SPACING.md}
-      visibilityTime={TOAST_DURATION_MS}
-    />
+    <View style={styles.host}>
+      <Toast
+        config={TOAST_CONFIG}
+        topOffset={insets.top + SPACING.md}
+        visibilityTime={TOAST_DURATION_MS}
+      />
+    </View>
   );
-});
+}
 
 const useStyles = createStyleHook(colors => ({
+  host: { position: 'absolute', inset: 0, zIndex: 1, pointerEvents: 'none' },
   pill: {
     maxWidth: '92%',
     flexDirection: 'row',

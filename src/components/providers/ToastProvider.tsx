@@ -7,13 +7,13 @@ import {
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { ToastContext, type ShowToast } from '../../hooks/useToast';
+import {
+  ToastContext,
+  ToastRequestContext,
+  type ShowToast,
+  type ToastRequest,
+} from '../../hooks/useToast';
 import { ToastHost } from '../feedback/ToastHost';
-
-interface ToastRequest {
-  message: string;
-  type: 'success' | 'error';
-}
 
 export function ToastProvider({
   children,
@@ -36,8 +36,10 @@ export function ToastProvider({
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      <ToastHost />
+      <ToastRequestContext value={request}>
+        <ToastHost />
+        {children}
+      </ToastRequestContext>
     </ToastContext>
   );
 }
