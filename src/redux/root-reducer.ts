@@ -8,7 +8,7 @@ import { authSlice, type AuthState } from './slices/auth-slice';
 import { cacheSlice, type CacheState } from './slices/cache-slice';
 import { type Preferences, preferencesSlice } from './slices/preferences-slice';
 import { queueSlice, type QueueState } from './slices/queue-slice';
-import { syncSlice, type SyncState } from './slices/sync-slice';
+import { syncSlice, type ConnectionState } from './slices/sync-slice';
 
 type Persisted<State> = State & { _persist: PersistState };
 
@@ -18,7 +18,7 @@ export interface StoreState {
   cache: Persisted<CacheState>;
   preferences: Persisted<Preferences>;
   queue: QueueState;
-  sync: Persisted<SyncState>;
+  sync: Persisted<ConnectionState>;
 }
 
 function hasValidSnapshot(storedState: object): boolean {
@@ -40,7 +40,7 @@ export function createRootReducer(storage: Storage): Reducer<StoreState> {
     cacheSlice.reducer,
   );
   const syncReducer = persistReducer(
-    createPersistConfig<SyncState>({
+    createPersistConfig<ConnectionState>({
       key: 'sync',
       store: storage.cache,
       fields: ['snapshotConfirmedAt', 'clockOffsetMs'],

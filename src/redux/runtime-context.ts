@@ -1,5 +1,5 @@
 import type { Adapters } from '../adapters/types';
-import { createApiClient } from '../services/api/api-client';
+import { createAuthorizedClient } from '../services/api/authorized-client';
 import { createHttpClient } from '../services/api/http-client';
 import { createTokenStore } from '../services/auth/token-store';
 import { createSyncLoop } from '../services/sync/sync-loop';
@@ -39,7 +39,7 @@ export function createRuntimeContext({
     },
     onServerUnreachable: () => getStore().dispatch(recordReachability(false)),
   });
-  const apiClient = createApiClient({
+  const authorizedClient = createAuthorizedClient({
     httpClient,
     tokenStore,
     onSessionEnded: () => getStore().dispatch(sessionEnded()),
@@ -53,7 +53,7 @@ export function createRuntimeContext({
   return {
     adapters,
     httpClient,
-    apiClient,
+    authorizedClient,
     tokenStore,
     syncLoop,
     pendingLogin: null,

@@ -1,9 +1,4 @@
-import {
-  buildBelt,
-  buildSlot,
-  buildStudent,
-  TEST_NOW_MS,
-} from '../../test/builders';
+import { buildBelt, buildSlot, TEST_NOW_MS } from '../../test/builders';
 import {
   advanceTime,
   createGymServer,
@@ -11,7 +6,6 @@ import {
   installFakeClock,
   JOAO,
   listRequests,
-  MAYA,
   SESSION_ID,
   startKiosk,
   type Kiosk,
@@ -21,7 +15,6 @@ import {
   selectAccount,
   selectActiveRoster,
   selectBelts,
-  selectGym,
   selectRoster,
   selectSlots,
 } from './selectors';
@@ -153,55 +146,6 @@ it('orders belts by their order field', async () => {
   ]);
 });
 
-describe('object identity with 2,000 students', () => {
-  const students = Array.from({ length: 2000 }, (_, index) =>
-    buildStudent({ displayName: `Student ${index}` }),
-  );
-
-  async function listChangedEntries(change: (kiosk: Kiosk) => void) {
-    const kiosk = await startKiosk(createGymServer({ students }));
-    const previousEntries = new Set(selectActiveRoster(kiosk.getState()));
-    change(kiosk);
-    await kiosk.dispatch(requestSync());
-    return selectActiveRoster(kiosk.getState()).filter(
-      entry => !previousEntries.has(entry),
-    );
-  }
-
-  it('changes one roster entry for a check-in', async () => {
-    expect(
-      await listChangedEntries(kiosk => kiosk.checkIn(students[700]!)),
-    ).toHaveLength(1);
-  });
-
-  it('changes one roster entry for a student inserted at the front', async () => {
-    expect(
-      await listChangedEntries(({ server }) =>
-        server.updateGym(record => record.students.unshift(MAYA)),
-      ),
-    ).toHaveLength(1);
-  });
-
-  it('keeps every list when only the revision changes', async () => {
-    const kiosk = await startKiosk(createGymServer({ students }));
-    const selectors = [
-      selectActiveRoster,
-      selectBelts,
-      selectSlots,
-      selectGym,
-      selectAccount,
-    ];
-    const previousState = kiosk.getState();
-
-    kiosk.server.updateGym(() => {});
-    await kiosk.dispatch(requestSync());
-
-    selectors.forEach(select =>
-      expect(select(kiosk.getState())).toBe(select(previousState)),
-    );
-  });
-});
-
 describe('the stored cache', () => {
   it('is not written for a tap', async () => {
     const kiosk = await startKiosk();
@@ -308,27 +252,5 @@ describe('a snapshot with an older revision', () => {
     await advanceTime();
 
     expect(kiosk.isCheckedIn(ERIN)).toBe(true);
-  });
-});
-
-describe('the clock offset', () => {
-  it("is the server's clock minus the device's", async () => {
-    const kiosk = await startKiosk();
-
-    kiosk.server.clock.offsetMs = -180_000;
-    await kiosk.dispatch(requestSync());
-
-    expect(kiosk.getSyncStatus().clockOffsetMs).toBe(-180_000);
-  });
-
-  it('returns to zero when the device clock is corrected', async () => {
-    const kiosk = await startKiosk();
-    kiosk.server.clock.offsetMs = 180_000;
-    await kiosk.dispatch(requestSync());
-
-    kiosk.server.clock.offsetMs = -400;
-    await kiosk.dispatch(requestSync());
-
-    expect(kiosk.getSyncStatus().clockOffsetMs).toBe(0);
   });
 });

@@ -5,7 +5,7 @@ import type {
   UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Adapters } from '../adapters/types';
-import type { ApiClient } from '../services/api/api-client';
+import type { AuthorizedClient } from '../services/api/authorized-client';
 import type { HttpClient } from '../services/api/http-client';
 import type { TokenStore } from '../services/auth/token-store';
 import type { SyncLoop } from '../services/sync/sync-loop';
@@ -18,7 +18,7 @@ export type { StoreState };
 export interface RuntimeContext {
   adapters: Adapters;
   httpClient: HttpClient;
-  apiClient: ApiClient;
+  authorizedClient: AuthorizedClient;
   tokenStore: TokenStore;
   syncLoop: SyncLoop;
   /** The login between `signIn` and `selectGym`. It holds tokens, so it stays out of the store. */

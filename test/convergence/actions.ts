@@ -26,9 +26,10 @@ export type Action =
     }
   | { type: 'setNetwork'; deviceIndex: number; mode: NetworkMode }
   | {
-      type: 'undo' | 'sync' | 'restart' | 'serveStaleSnapshot' | 'signInAgain';
+      type: 'undo' | 'sync' | 'restart' | 'signInAgain';
       deviceIndex: number;
     }
+  | { type: 'serveStaleSnapshot'; deviceIndex: number; actionAge: number }
   | { type: 'wait'; durationMs: number }
   | { type: 'expireAccessTokens' | 'expireSessions' };
 
@@ -57,7 +58,10 @@ export const actionsArbitrary = fc.array(
     }),
     createAction(6, 'sync', { deviceIndex }),
     createAction(4, 'restart', { deviceIndex }),
-    createAction(3, 'serveStaleSnapshot', { deviceIndex }),
+    createAction(3, 'serveStaleSnapshot', {
+      deviceIndex,
+      actionAge: fc.integer({ min: 1, max: 40 }),
+    }),
     createAction(3, 'expireAccessTokens'),
     createAction(2, 'signInAgain', { deviceIndex }),
     createAction(1, 'expireSessions'),

@@ -39,9 +39,6 @@ import {
 } from './invariants';
 import { type SimulatedDevice, startSimulatedDevice } from './simulated-device';
 
-/** How many actions a stale snapshot lags behind the server. */
-const STALE_ACTION_COUNT = 8;
-
 interface Run extends Simulation {
   clock: FakeTimers.InstalledClock;
   /** The server's snapshot before each action. */
@@ -89,6 +86,20 @@ function signInIfRequired({ runtime }: SimulatedDevice) {
   }
 }
 
+/** Syncs, then syncs again and gets the snapshot from `actionAge` actions ago. */
+function syncWithStaleSnapshot(
+  run: Run,
+  device: SimulatedDevice,
+  actionAge: number,
+) {
+  const { dispatch } = device.runtime;
+  const [staleSnapshot] = run.snapshots.slice(-actionAge);
+  void dispatch(requestSync()).then(() => {
+    device.serveStaleSnapshot(staleSnapshot!);
+    return dispatch(requestSync());
+  });
+}
+
 async function applyAction(run: Run, action: Action) {
   const device = run.devices['deviceIndex' in action ? action.deviceIndex : 0]!;
   switch (action.type) {
@@ -111,9 +122,7 @@ async function applyAction(run: Run, action: Action) {
       run.undoableTaps.delete(device);
       return device.restart();
     case 'serveStaleSnapshot':
-      return device.serveStaleSnapshot(
-        run.snapshots.slice(-STALE_ACTION_COUNT)[0]!,
-      );
+      return syncWithStaleSnapshot(run, device, action.actionAge);
     case 'signInAgain':
       return signInIfRequired(device);
     case 'wait':

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { cacheCleared } from './cache-slice';
 
-export interface SyncState {
+export interface ConnectionState {
   isLinkUp: boolean;
   isServerReachable: boolean;
   hasSnapshotFailed: boolean;
@@ -13,7 +13,7 @@ export interface SyncState {
   clockOffsetMs: number;
 }
 
-const initialState: SyncState = {
+const initialState: ConnectionState = {
   isLinkUp: true,
   isServerReachable: true,
   hasSnapshotFailed: false,

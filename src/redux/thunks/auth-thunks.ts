@@ -158,14 +158,20 @@ async function waitWithTimeout(
 
 /** Tries to send the queue first. Unsent operations stay stored under their gym. */
 export function signOut(): StoreThunk<Promise<void>> {
-  return async (dispatch, getState, { adapters, apiClient, syncLoop }) => {
+  return async (
+    dispatch,
+    getState,
+    { adapters, authorizedClient, syncLoop },
+  ) => {
     await waitWithTimeout(
       syncLoop.sendOperationsNow(),
       SIGN_OUT_SYNC_TIMEOUT_MS,
     );
     // Sign-out also works offline: the server then expires the unused session.
     if (!selectIsOffline(getState())) {
-      await apiClient.send(createLogoutRequest).catch(rethrowUnlessApiFailure);
+      await authorizedClient
+        .send(createLogoutRequest)
+        .catch(rethrowUnlessApiFailure);
     }
 
     removeAccount(adapters.storage.device);

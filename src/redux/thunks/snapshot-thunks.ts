@@ -107,7 +107,7 @@ function hasFailedStaffQuery(state: StoreState): boolean {
 
 /** Resolves to false when the request failed. Call it through the sync loop, which prevents overlap. */
 export function refreshSnapshot(): StoreThunk<Promise<boolean>> {
-  return async (dispatch, getState, { apiClient }) => {
+  return async (dispatch, getState, { authorizedClient }) => {
     const gymId = selectGymId(getState());
     if (gymId === null || selectIsSignInRequired(getState())) {
       return false;
@@ -116,7 +116,7 @@ export function refreshSnapshot(): StoreThunk<Promise<boolean>> {
 
     let result: TaggedSnapshot | null;
     try {
-      result = await fetchSnapshot(apiClient, gymId, cache.etag);
+      result = await fetchSnapshot(authorizedClient, gymId, cache.etag);
     } catch (error) {
       rethrowUnlessApiFailure(error);
       dispatch(snapshotFailed());

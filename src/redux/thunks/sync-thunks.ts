@@ -54,7 +54,7 @@ function getAcknowledgedRevision(
 }
 
 export function sendNextOperation(): StoreThunk<Promise<SendResult>> {
-  return async (dispatch, getState, { apiClient }) => {
+  return async (dispatch, getState, { authorizedClient }) => {
     const operation = selectOperations(getState()).find(isPending);
     if (!operation || selectIsSignInRequired(getState())) {
       return 'idle';
@@ -68,7 +68,7 @@ export function sendNextOperation(): StoreThunk<Promise<SendResult>> {
     }
 
     const cachedRevision = selectRevision(getState());
-    const outcome = await sendOperation(apiClient, operation);
+    const outcome = await sendOperation(authorizedClient, operation);
     // After a sign-out, the stored operation stays pending for the next sign-in to its gym.
     const isStillQueued = selectOperations(getState()).some(
       ({ opId }) => opId === operation.opId,

@@ -1,5 +1,5 @@
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
-import type { ApiClient } from './api-client';
+import type { AuthorizedClient } from './authorized-client';
 import { type ApiFailure, rethrowUnlessApiFailure } from './api-failure';
 import type { ApiRequest } from './http-client';
 
@@ -8,7 +8,7 @@ export const STAFF_DATA_TAG = 'StaffData';
 
 /** The part of the store's thunk argument that the staff endpoints use. */
 export interface BaseQueryContext {
-  apiClient: ApiClient;
+  authorizedClient: AuthorizedClient;
   syncLoop: { refreshSnapshot(): Promise<void> };
 }
 
@@ -18,7 +18,9 @@ function changesServerState({ method = 'GET', url }: ApiRequest): boolean {
 }
 
 function isBaseQueryContext(extra: unknown): extra is BaseQueryContext {
-  return typeof extra === 'object' && extra !== null && 'apiClient' in extra;
+  return (
+    typeof extra === 'object' && extra !== null && 'authorizedClient' in extra
+  );
 }
 
 const sendStaffRequest: BaseQueryFn<ApiRequest, unknown, ApiFailure> = async (
@@ -26,10 +28,10 @@ const sendStaffRequest: BaseQueryFn<ApiRequest, unknown, ApiFailure> = async (
   { extra },
 ) => {
   if (!isBaseQueryContext(extra)) {
-    throw new TypeError('The thunk extraArgument has no apiClient');
+    throw new TypeError('The thunk extraArgument has no authorizedClient');
   }
   try {
-    const reply = await extra.apiClient.send(() => request);
+    const reply = await extra.authorizedClient.send(() => request);
     if (changesServerState(request)) {
       await extra.syncLoop.refreshSnapshot();
     }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Snapshot } from '../../types/api';
-import type { ApiClient } from '../api/api-client';
+import type { AuthorizedClient } from '../api/authorized-client';
 
 const listSchema = z.custom(Array.isArray);
 
@@ -26,11 +26,11 @@ export interface TaggedSnapshot {
 
 /** Resolves to null when the snapshot with `cachedEtag` is still current. */
 export async function fetchSnapshot(
-  apiClient: ApiClient,
+  authorizedClient: AuthorizedClient,
   gymId: string,
   cachedEtag: string | null,
 ): Promise<TaggedSnapshot | null> {
-  const { status, body, etag } = await apiClient.send(() => ({
+  const { status, body, etag } = await authorizedClient.send(() => ({
     url: `/gyms/${gymId}/snapshot`,
     headers: cachedEtag === null ? {} : { 'If-None-Match': cachedEtag },
     replySchema: z.custom<Snapshot>(

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { CreateCheckInRequest, UndoCheckInRequest } from '../../types/api';
-import type { ApiClient } from '../api/api-client';
+import type { AuthorizedClient } from '../api/authorized-client';
 import {
   rethrowUnlessApiFailure,
   isPermanentRefusal,
@@ -45,14 +45,14 @@ function createOperationRequest({
 }
 
 export async function sendOperation(
-  apiClient: ApiClient,
+  authorizedClient: AuthorizedClient,
   operation: Operation,
 ): Promise<SendOutcome> {
   try {
     const replySchema = acknowledgementSchema.refine(
       ({ checkIn }) => checkIn.id === operation.checkInId,
     );
-    const { body } = await apiClient.send(() => ({
+    const { body } = await authorizedClient.send(() => ({
       ...createOperationRequest(operation),
       replySchema,
     }));

@@ -32,7 +32,7 @@ export interface SyncLoop {
   sync(): Promise<void>;
 }
 
-export function getRetryDelayMs(failureCount: number): number {
+function getRetryDelayMs(failureCount: number): number {
   return Math.min(
     MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1),
     MAX_RETRY_DELAY_MS,

@@ -14,7 +14,7 @@ const REFRESH_REFUSED_FAILURE: RefusedFailure = {
   code: 'invalid_refresh_token',
 };
 
-export interface ApiClient {
+export interface AuthorizedClient {
   /**
    * Sends a request with the session's token, and repeats it once after a token refresh.
    * `createRequest` is called for each attempt, so a timestamp in the body stays current.
@@ -22,17 +22,17 @@ export interface ApiClient {
   send<Body>(createRequest: () => ApiRequest<Body>): Promise<ApiReply<Body>>;
 }
 
-export interface ApiClientOptions {
+export interface AuthorizedClientOptions {
   httpClient: HttpClient;
   tokenStore: TokenStore;
   onSessionEnded(): void;
 }
 
-export function createApiClient({
+export function createAuthorizedClient({
   httpClient,
   tokenStore,
   onSessionEnded,
-}: ApiClientOptions): ApiClient {
+}: AuthorizedClientOptions): AuthorizedClient {
   let activeRefresh: Promise<void> | null = null;
 
   async function rotateTokens(expiredTokens: Tokens): Promise<void> {
