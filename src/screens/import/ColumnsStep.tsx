@@ -16,7 +16,6 @@ import type {
   ImportPreview,
 } from '../../types/api';
 import { assignColumnRole } from './import-draft';
-import type { LayoutQuery } from './useImportFlow';
 
 const SELECTABLE_ROLES: ImportColumnRole[] = [
   'name',
@@ -96,13 +95,15 @@ function ColumnRow({
 interface ColumnsStepProps {
   preview: ImportPreview;
   onEdit(preview: ImportPreview): void;
-  onChangeLayout(query: LayoutQuery): void;
+  onChangeSheet(sheetIndex: number): void;
+  onChangeHeaderRow(headerRow: number): void;
 }
 
 export function ColumnsStep({
   preview,
   onEdit,
-  onChangeLayout,
+  onChangeSheet,
+  onChangeHeaderRow,
 }: ColumnsStepProps): ReactElement {
   const { t } = useTranslation();
   const { problem, sheetNames, sheetIndex, headerRow, likelyHeaderRow } =
@@ -122,7 +123,7 @@ export function ColumnsStep({
             label={t('imports.columns.sheet')}
             options={sheetNames.map((label, value) => ({ label, value }))}
             value={sheetIndex}
-            onChange={index => onChangeLayout({ sheetIndex: index })}
+            onChange={onChangeSheet}
           />
         </FieldFrame>
       )}
@@ -131,10 +132,7 @@ export function ColumnsStep({
           title={t('imports.columns.hasHeader', { rowNumber: likelyHeaderRow })}
           value={headerRow !== 0}
           onChange={hasHeader =>
-            onChangeLayout({
-              sheetIndex,
-              headerRow: hasHeader ? likelyHeaderRow : 0,
-            })
+            onChangeHeaderRow(hasHeader ? likelyHeaderRow : 0)
           }
         />
       </RowGroup>

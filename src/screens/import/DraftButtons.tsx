@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../components/buttons/PillButton';
+import { DiscardDialog } from '../../components/dialogs/DiscardDialog';
 import type { ImportOutcomes, ImportStep } from './import-draft';
 import type { ImportFlow } from './useImportFlow';
 
@@ -16,6 +17,7 @@ export function DraftButtons({
   flow,
 }: DraftButtonsProps): ReactElement {
   const { t } = useTranslation();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const rows = [...outcomes.added, ...outcomes.updated];
   const hasNothingToSave = step === 'review' && rows.length === 0;
   return (
@@ -25,7 +27,9 @@ export function DraftButtons({
         variant={hasNothingToSave ? 'secondary' : 'plain'}
         label={t('imports.startOver')}
         disabled={flow.isPending}
-        onPress={flow.startOver}
+        onPress={
+          hasNothingToSave ? flow.startOver : () => setIsConfirmingDiscard(true)
+        }
       />
       {step !== 'review' && (
         <PillButton
@@ -39,6 +43,12 @@ export function DraftButtons({
           label={t('imports.review.save', { count: rows.length })}
           isLoading={flow.isPending}
           onPress={() => flow.saveRows(rows)}
+        />
+      )}
+      {isConfirmingDiscard && (
+        <DiscardDialog
+          onConfirm={flow.startOver}
+          onClose={() => setIsConfirmingDiscard(false)}
         />
       )}
     </>

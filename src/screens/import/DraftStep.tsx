@@ -25,7 +25,8 @@ export function DraftStep({
         <ColumnsStep
           preview={preview}
           onEdit={editedPreview => flow.editDraft({ preview: editedPreview })}
-          onChangeLayout={flow.changeLayout}
+          onChangeSheet={flow.changeSheet}
+          onChangeHeaderRow={flow.changeHeaderRow}
         />
       );
     case 'ranks':

@@ -1,16 +1,15 @@
-import Check from 'lucide-react-native/icons/check';
+import noop from 'lodash/noop';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { PillButton } from '../../components/buttons/PillButton';
 import { Sheet } from '../../components/dialogs/Sheet';
-import { EmptyState } from '../../components/feedback/EmptyState';
 import { ConnectionNotice } from './ConnectionNotice';
+import { DoneStep } from './DoneStep';
 import { DraftButtons } from './DraftButtons';
 import { DraftStep } from './DraftStep';
 import { computeOutcomes } from './import-draft';
 import { describeImportFailure } from './import-failures';
-import { OutcomeTiles } from './OutcomeTiles';
 import { ReadingStep, SourceStep } from './SourceStep';
 import { useImportFlow } from './useImportFlow';
 
@@ -28,6 +27,11 @@ export function ImportSheet({ onClose }: { onClose(): void }): ReactElement {
     ? describeImportFailure(t, flow.error)
     : undefined;
   const hasPastedText = pastedText.trim() !== '';
+
+  function editPastedText(text: string): void {
+    flow.clearError();
+    setPastedText(text);
+  }
 
   function previewPastedText(): void {
     Keyboard.dismiss();
@@ -59,7 +63,7 @@ export function ImportSheet({ onClose }: { onClose(): void }): ReactElement {
         ) : (
           <SourceStep
             pastedText={pastedText}
-            onChangePastedText={setPastedText}
+            onChangePastedText={editPastedText}
             onPickFile={flow.pickFile}
           />
         )}
@@ -75,27 +79,24 @@ export function ImportSheet({ onClose }: { onClose(): void }): ReactElement {
         footer={<PillButton label={t('common.done')} onPress={onClose} />}
         onClose={onClose}
       >
-        <EmptyState
-          icon={Check}
-          title={t('imports.done.title')}
-          message={t('imports.done.message')}
-        />
-        <OutcomeTiles outcomes={outcomes} />
+        <DoneStep outcomes={outcomes} />
       </Sheet>
     );
   }
 
   const { step } = draft;
+  // A save cannot be called back, so the sheet stays until it has a result to show.
+  const isSaving = step === 'review' && flow.isPending;
   const rowCount = outcomes.added.length + outcomes.updated.length;
   return (
     <Sheet
       title={t(`imports.${step}.title`)}
       subtitle={draft.source.name}
-      hasUnsavedChanges={step !== 'review' || rowCount > 0}
+      hasUnsavedChanges={!isSaving && (step !== 'review' || rowCount > 0)}
       hasOwnList={step === 'namesakes' || step === 'review'}
       errorMessage={errorMessage}
       footer={<DraftButtons step={step} outcomes={outcomes} flow={flow} />}
-      onClose={onClose}
+      onClose={isSaving ? noop : onClose}
     >
       <DraftStep draft={draft} outcomes={outcomes} flow={flow} />
     </Sheet>

@@ -48,7 +48,10 @@ function NamesakeCard({
         title={t(
           studentId ? 'imports.namesakes.update' : 'imports.namesakes.add',
         )}
-        subtitle={student && describeValues(student)}
+        subtitle={
+          student &&
+          t('imports.namesakes.current', { values: describeValues(student) })
+        }
         isChecked={isChecked}
         disabled={!isChecked && claimedStudentIds.has(studentId ?? '')}
         onPress={() => onDecide(option)}

@@ -1,7 +1,4 @@
-import Award from 'lucide-react-native/icons/award';
-import Columns3 from 'lucide-react-native/icons/columns-3';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -32,7 +29,6 @@ function StepButtons({
       <PillButton
         isCompact
         variant="secondary"
-        icon={Columns3}
         label={t('imports.review.editColumns')}
         onPress={() => onOpenStep('columns')}
       />
@@ -40,7 +36,6 @@ function StepButtons({
         <PillButton
           isCompact
           variant="secondary"
-          icon={Award}
           label={t('imports.review.editRanks')}
           onPress={() => onOpenStep('ranks')}
         />
@@ -49,7 +44,6 @@ function StepButtons({
         <PillButton
           isCompact
           variant="secondary"
-          icon={Users}
           label={t('imports.review.editNamesakes')}
           onPress={() => onOpenStep('namesakes')}
         />

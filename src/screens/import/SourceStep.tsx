@@ -1,6 +1,6 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PillButton } from '../../components/buttons/PillButton';
@@ -23,22 +23,31 @@ export function SourceStep({
   onPickFile,
 }: SourceStepProps): ReactElement {
   const { t } = useTranslation();
+  // The card shrinks to its button, which leaves room for the field above the keyboard.
+  const [isPasting, setIsPasting] = useState(pastedText !== '');
+  const fileButton = (
+    <PillButton
+      label={t('imports.source.chooseFile')}
+      icon={FolderOpen}
+      variant={isPasting ? 'secondary' : 'primary'}
+      onPress={onPickFile}
+    />
+  );
   return (
     <>
-      <RowGroup style={styles.fileCard}>
-        <EmptyState
-          icon={FileSpreadsheet}
-          title={t('imports.source.fileTitle')}
-          message={t('imports.source.fileMessage')}
-        >
-          <PillButton
-            label={t('imports.source.chooseFile')}
-            icon={FolderOpen}
-            variant={pastedText.trim() === '' ? 'primary' : 'secondary'}
-            onPress={onPickFile}
-          />
-        </EmptyState>
-      </RowGroup>
+      {isPasting ? (
+        fileButton
+      ) : (
+        <RowGroup style={styles.fileCard}>
+          <EmptyState
+            icon={FileSpreadsheet}
+            title={t('imports.source.fileTitle')}
+            message={t('imports.source.fileMessage')}
+          >
+            {fileButton}
+          </EmptyState>
+        </RowGroup>
+      )}
       <TextField
         multiline
         label={t('imports.source.pasteLabel')}
@@ -46,6 +55,7 @@ export function SourceStep({
         placeholder={t('imports.source.pastePlaceholder')}
         autoCapitalize="words"
         value={pastedText}
+        onFocus={() => setIsPasting(true)}
         onChangeText={onChangePastedText}
       />
     </>

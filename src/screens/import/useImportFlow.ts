@@ -16,6 +16,7 @@ import {
   findNextStep,
   type ImportDraft,
   type ImportSource,
+  type ImportStep,
 } from './import-draft';
 import {
   assertSourceSize,
@@ -29,7 +30,6 @@ declare const TextEncoder: new () => {
 };
 
 type PreviewQuery = Omit<PreviewStudentImportApiArg, 'gymId' | 'body'>;
-export type LayoutQuery = Pick<PreviewQuery, 'sheetIndex' | 'headerRow'>;
 
 export interface ImportFlow {
   /** Null until a list has been read. */
@@ -42,11 +42,13 @@ export interface ImportFlow {
   pickFile(): void;
   readText(text: string): void;
   editDraft(changes: Partial<ImportDraft>): void;
-  /** Has the server detect the columns again, for another sheet or header row. */
-  changeLayout(query: LayoutQuery): void;
+  /** Starts the columns afresh, for another sheet of the workbook. */
+  changeSheet(sheetIndex: number): void;
+  changeHeaderRow(headerRow: number): void;
   completeStep(): void;
   saveRows(rows: ImportRow[]): void;
   startOver(): void;
+  clearError(): void;
 }
 
 function createPreviewQuery(preview: ImportPreview): PreviewQuery {
@@ -129,17 +131,17 @@ export function useImportFlow(): ImportFlow {
     }
   }
 
-  async function changeLayout(query: LayoutQuery): Promise<void> {
+  /** Without `step`, the draft moves on to the next step that has a question. */
+  async function reloadDraft(
+    createQuery = createPreviewQuery,
+    step?: ImportStep,
+  ): Promise<void> {
     if (draft) {
-      setDraft({ ...(await loadDraft(draft.source, query)), step: 'columns' });
-    }
-  }
-
-  async function reloadDraft(): Promise<void> {
-    if (draft) {
-      setDraft(
-        await loadDraft(draft.source, createPreviewQuery(draft.preview)),
+      const nextDraft = await loadDraft(
+        draft.source,
+        createQuery(draft.preview),
       );
+      setDraft({ ...nextDraft, step: step ?? nextDraft.step });
     }
   }
 
@@ -171,6 +173,7 @@ export function useImportFlow(): ImportFlow {
     isSaved,
     isPending: action.isPending,
     error: action.error,
+    clearError: action.clearError,
     editDraft,
     startOver,
     pickFile: () => action.run(pickFile),
@@ -182,7 +185,15 @@ export function useImportFlow(): ImportFlow {
           bytes: new TextEncoder().encode(`\ufeff${text}`).buffer,
         }),
       ),
-    changeLayout: query => action.run(() => changeLayout(query)),
+    changeSheet: sheetIndex =>
+      action.run(() => reloadDraft(() => ({ sheetIndex }), 'columns')),
+    changeHeaderRow: headerRow =>
+      action.run(() =>
+        reloadDraft(
+          preview => createPreviewQuery({ ...preview, headerRow }),
+          'columns',
+        ),
+      ),
     // Namesake decisions are applied on the device, so they need no new preview.
     completeStep: () =>
       draft?.step === 'namesakes'

@@ -1,0 +1,305 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import {
+  expect,
+  expectAccessible,
+  getStudentTile,
+  goOffline,
+  goOnline,
+  type GymClient,
+  openStaffTab,
+  signIn,
+  test,
+} from './support';
+import {
+  chooseFile,
+  chooseOption,
+  getSheet,
+  openAttendanceExport,
+  openImportSheet,
+} from './support/import-actions';
+import { getButton, pickValue } from './support/schedule-actions';
+
+const TABLET = { tag: '@tablet' };
+const PHONE = { tag: '@phone' };
+
+async function confirmImport(page: Page, buttonLabel: string) {
+  await getButton(page, buttonLabel).tap();
+  await expect(page.getByText('Your students are in')).toBeVisible();
+}
+
+async function listRanks(gym: GymClient) {
+  const { students, belts } = await gym.getSnapshot();
+  return students
+    .map(({ displayName, beltId, stripes }) => {
+      const belt = belts.find(({ id }) => id === beltId);
+      return `${displayName}: ${belt?.name} ${stripes}`;
+    })
+    .sort();
+}
+
+async function shareExport(page: Page) {
+  const pendingDownload = page.waitForEvent('download');
+  await getButton(getSheet(page), 'Export').tap();
+  const download = await pendingDownload;
+  const text = await readFile(await download.path(), 'utf8');
+  return { fileName: download.suggestedFilename(), text };
+}
+
+test('a 300-student file becomes kiosk tiles that keep their progress', async ({
+  page,
+  gym,
+}) => {
+  const lines = [
+    'Last Name;First Name;Email;Rank;Att. Since Test;Att. Total',
+    'Núñez;Aarón;aaron@example.com;Blue Belt - 2 stripes;7;212',
+    ...Array.from(
+      { length: 299 },
+      (_item, index) => `Number ${index};Student;;White;1;1`,
+    ),
+  ];
+  await openImportSheet(page, gym);
+  await expectAccessible(page);
+
+  await chooseFile(page, Buffer.from(lines.join('\r\n'), 'latin1'));
+  await expect(
+    page.getByText('Blue belt · 2 stripes · 7 classes'),
+  ).toBeVisible();
+  await expectAccessible(page);
+  await confirmImport(page, 'Import 300 students');
+  await expectAccessible(page);
+  await getButton(page, 'Done').tap();
+  await page.getByRole('button', { name: /^(Back to kiosk|Kiosk)$/ }).tap();
+  await getStudentTile(page, 'Aarón Núñez').tap();
+
+  await expect(page.getByText('2 classes to your next stripe')).toBeVisible();
+  expect((await gym.getSnapshot()).students).toHaveLength(300);
+});
+
+test(
+  'a pasted list is saved only when staff confirm',
+  PHONE,
+  async ({ page, gym }) => {
+    await openImportSheet(page, gym);
+    await page.getByLabel('Or paste a list of names').fill('Silva, João\n李明');
+    await getButton(page, 'Preview the list').tap();
+    await expect(getButton(page, 'Import 2 students')).toBeVisible();
+    expect(await listRanks(gym)).toEqual([]);
+
+    await confirmImport(page, 'Import 2 students');
+
+    expect(await listRanks(gym)).toEqual([
+      'João Silva: White 0',
+      '李明: White 0',
+    ]);
+  },
+);
+
+test(
+  'staff say which column is which when the titles are unknown',
+  PHONE,
+  async ({ page, gym }) => {
+    await openImportSheet(page, gym);
+    await chooseFile(page, 'Gürtel;Kämpfer\nBlue;Erin Walsh');
+    await expect(
+      page.getByText("Choose the column that holds the students' names."),
+    ).toBeVisible();
+    await expectAccessible(page);
+
+    await page
+      .getByRole('switch', { name: 'Row 1 holds the column titles' })
+      .tap();
+    await chooseOption(page, 'Kämpfer', 'Full name');
+    await chooseOption(page, 'Gürtel', 'Belt');
+    await getButton(page, 'Continue').tap();
+    await confirmImport(page, 'Import 1 student');
+
+    expect(await listRanks(gym)).toEqual(['Erin Walsh: Blue 0']);
+  },
+);
+
+test(
+  'an unknown rank is mapped once for all its rows',
+  TABLET,
+  async ({ page, gym }) => {
+    await openImportSheet(page, gym);
+    await chooseFile(
+      page,
+      'Name,Rank\nAna Paz,Navy 1 stripe\nTom Lee,navy belt',
+    );
+    await expect(
+      page.getByText('2 rows are skipped unless you choose a belt'),
+    ).toBeVisible();
+    await expectAccessible(page);
+
+    await chooseOption(page, 'Navy', 'Blue');
+    await getButton(page, 'Continue').tap();
+    await confirmImport(page, 'Import 2 students');
+
+    expect(await listRanks(gym)).toEqual([
+      'Ana Paz: Blue 1',
+      'Tom Lee: Blue 0',
+    ]);
+  },
+);
+
+test(
+  'staff decide which of two namesake rows is their student',
+  PHONE,
+  async ({ page, gym }) => {
+    await gym.addStudent({ displayName: 'Lucas Silva' });
+    await openImportSheet(page, gym);
+    await chooseFile(page, 'Name,Belt\nLucas Silva,Brown\nLucas Silva,Blue');
+    const firstRow = page.getByRole('radiogroup', {
+      name: 'Lucas Silva, row 2',
+    });
+    const secondRow = page.getByRole('radiogroup', {
+      name: 'Lucas Silva, row 3',
+    });
+
+    await firstRow.getByRole('radio', { name: 'Add as a new student' }).tap();
+    await secondRow.getByRole('radio', { name: 'Update this student' }).tap();
+    await expectAccessible(page);
+    await getButton(page, 'Continue').tap();
+    await confirmImport(page, 'Import 2 students');
+
+    expect(await listRanks(gym)).toEqual([
+      'Lucas Silva: Blue 0',
+      'Lucas Silva: Brown 0',
+    ]);
+  },
+);
+
+test(
+  'a skipped row is listed with its reason',
+  TABLET,
+  async ({ page, gym }) => {
+    await openImportSheet(page, gym);
+    await chooseFile(page, 'Name,Stripes\nAna Paz,1\nTom Lee,many');
+
+    await page.getByRole('radio', { name: '1 Skipped' }).tap();
+
+    await expect(
+      page.getByText("“many” isn't a number of stripes"),
+    ).toBeVisible();
+  },
+);
+
+test(
+  'an unreadable file gets a message that names the cause',
+  TABLET,
+  async ({ page, gym }) => {
+    await openImportSheet(page, gym);
+
+    await chooseFile(page, 'Name\nAna Paz\n"Tom Lee');
+
+    await expect(page.getByRole('alert')).toContainText(
+      'Row 3 has a quotation mark with no partner',
+    );
+  },
+);
+
+test(
+  'a file past the limit is refused with the limit',
+  TABLET,
+  async ({ page, gym }) => {
+    await openImportSheet(page, gym);
+
+    await chooseFile(page, Buffer.alloc(3_000_000, 'a'));
+
+    await expect(page.getByRole('alert')).toContainText('larger than 2 MB');
+  },
+);
+
+test(
+  'staff choose between the roster sheets of a workbook',
+  TABLET,
+  async ({ page, gym }) => {
+    await openImportSheet(page, gym);
+    await chooseFile(
+      page,
+      await readFile('e2e/fixtures/two-rosters.xlsx'),
+      'rosters.xlsx',
+    );
+
+    await page.getByRole('radio', { name: 'Kids' }).tap();
+    await expect(page.getByText('Inés Núñez')).toBeVisible();
+    await getButton(page, 'Continue').tap();
+    await confirmImport(page, 'Import 1 student');
+
+    expect(await listRanks(gym)).toEqual(['Inés Núñez: White 3']);
+  },
+);
+
+test(
+  'an import that fails offline is saved by a second try',
+  PHONE,
+  async ({ page, gym }) => {
+    await openImportSheet(page, gym);
+    await chooseFile(page, 'Name\nAna Paz');
+    await expect(getButton(page, 'Import 1 student')).toBeVisible();
+    await goOffline(page);
+    await getButton(page, 'Import 1 student').tap();
+    await expect(page.getByRole('alert')).toContainText(
+      "Can't reach the server",
+    );
+
+    await goOnline(page);
+    await confirmImport(page, 'Import 1 student');
+
+    expect(await listRanks(gym)).toEqual(['Ana Paz: White 0']);
+  },
+);
+
+test(
+  'the preview is renewed when its student was deleted elsewhere',
+  TABLET,
+  async ({ page, gym }) => {
+    const student = await gym.addStudent({ displayName: 'Ana Paz' });
+    await openImportSheet(page, gym);
+    await chooseFile(page, 'Name,Belt\nAna Paz,Blue');
+    await expect(page.getByRole('radio', { name: '1 Updated' })).toBeVisible();
+    await gym.sendGymRequest('DELETE', `/students/${student.id}`);
+
+    await getButton(page, 'Import 1 student').tap();
+
+    await expect(page.getByRole('alert')).toContainText('Nothing was saved');
+    await expect(page.getByRole('radio', { name: '1 New' })).toBeVisible();
+  },
+);
+
+test(
+  'the students export reaches the share sheet',
+  PHONE,
+  async ({ page, gym }) => {
+    await gym.addStudents(['José Núñez', '=1+1']);
+    await signIn(page, gym.owner);
+    await openStaffTab(page, 'Students');
+    await getButton(page, 'Export').tap();
+    await expectAccessible(page);
+
+    const { fileName, text } = await shareExport(page);
+
+    expect(fileName).toBe('students-2027-01-11.csv');
+    expect(text).toMatch(/^\ufeffName,.*\r\n'=1\+1,.*\r\nJosé Núñez,White,/);
+  },
+);
+
+test(
+  'the attendance export holds the chosen dates',
+  TABLET,
+  async ({ page, gym }) => {
+    const student = await gym.addStudent();
+    await gym.addCheckIn(student.id, `${gym.slot.id}_2027-01-04`);
+    await gym.addCheckIn(student.id, gym.sessionId);
+    await openAttendanceExport(page, gym);
+    await expectAccessible(page);
+    await pickValue(page, 'From', '2027-01-05');
+
+    const { text } = await shareExport(page);
+
+    expect(text.trim().split('\r\n').slice(1)).toEqual([
+      expect.stringContaining('2027-01-11,Adults BJJ,18:00,19:00,Erin Walsh,'),
+    ]);
+  },
+);
