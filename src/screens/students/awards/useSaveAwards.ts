@@ -1,9 +1,11 @@
 import chunk from 'lodash/chunk';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { API_LIMITS } from '../../../constants/api-limits.generated';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFailureMessage } from '../../../hooks/useFailureMessage';
-import { useGymId } from '../../../redux/hooks';
+import { requestSync } from '../../../redux/actions';
+import { useGymId, useStoreDispatch } from '../../../redux/hooks';
 import { hasFailureCode } from '../../../services/api/api-failure';
 import { useCreateAwardsMutation } from '../../../services/api/staff-api.generated';
 import type { ApiErrorCode } from '../../../types/api';
@@ -28,6 +30,7 @@ export function useSaveAwards(
   onSaved: (awards: PlannedAward[]) => void,
 ): SaveAwards {
   const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
   const gymId = useGymId();
   const [createAwards] = useCreateAwardsMutation();
 
@@ -52,6 +55,13 @@ export function useSaveAwards(
   const isOutdated = OUTDATED_AWARD_CODES.some(code =>
     hasFailureCode(error, code),
   );
+
+  // Staff are asked to check the rank again, so the snapshot must catch up.
+  useEffect(() => {
+    if (isOutdated) {
+      void dispatch(requestSync());
+    }
+  }, [dispatch, isOutdated]);
 
   return {
     save: run,

@@ -84,5 +84,9 @@ export function StudentListToolbar({
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', flexWrap: 'wrap' },
-  thresholds: { flex: 1, paddingVertical: SPACING.sm },
+  thresholds: {
+    flex: 1,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
 });

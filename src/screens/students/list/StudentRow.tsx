@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { MiniBelt } from '../../../components/belts/MiniBelt';
 import { Badge } from '../../../components/feedback/Badge';
 import { ListRow } from '../../../components/layout/ListRow';
@@ -43,10 +43,10 @@ export const StudentRow = memo(function StudentRowContent({
       return describeLastAward(t, student, day);
     }
     return student.lastClassDate
-      ? t('students.list.lastClass', {
+      ? t('students.lastClass.onDate', {
           date: formatDate(student.lastClassDate, 'dayMonthYear'),
         })
-      : t('students.list.noClass');
+      : t('students.lastClass.none');
   }
 
   return (
@@ -58,7 +58,10 @@ export const StudentRow = memo(function StudentRowContent({
           filter === 'active' && dueAward ? 'accentText' : 'textMuted'
         }
         isHighlighted={isSelected}
-        onPress={() => onSelect(student.id)}
+        onPress={() => {
+          Keyboard.dismiss();
+          onSelect(student.id);
+        }}
         style={styles.row}
         trailing={
           <View style={styles.trailing}>

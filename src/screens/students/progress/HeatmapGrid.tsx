@@ -102,7 +102,7 @@ const WEEKDAY_COLUMN_WIDTH = 28;
 
 const useStyles = createStyleHook(colors => ({
   heatmap: { gap: SPACING.xs },
-  label: { fontSize: 11, lineHeight: LABEL_HEIGHT },
+  label: { height: LABEL_HEIGHT, fontSize: 11, lineHeight: LABEL_HEIGHT },
   months: { height: LABEL_HEIGHT, marginLeft: WEEKDAY_COLUMN_WIDTH },
   month: { position: 'absolute' },
   weeks: { flexDirection: 'row', paddingLeft: WEEKDAY_COLUMN_WIDTH },
@@ -111,7 +111,7 @@ const useStyles = createStyleHook(colors => ({
   week: { flex: 1 },
   cell: { aspectRatio: 1, borderRadius: 3 },
   noClass: { backgroundColor: colors.surfaceRaised },
-  oneClass: { backgroundColor: colors.accentMuted },
+  oneClass: { backgroundColor: colors.accentText, opacity: 0.6 },
   severalClasses: { backgroundColor: colors.accentText },
   legend: {
     flexDirection: 'row',

@@ -31,7 +31,7 @@ export function ProgressPane({
 }: ProgressPaneProps): ReactElement {
   const { t } = useTranslation();
   const { formatRank, formatRelativeDate } = useFormatters();
-  const { isTablet, isWideTablet } = useLayout();
+  const { isTablet, isWideTablet, isShort } = useLayout();
   const day = useGymDay();
   const studentProgress = useStudentProgress(studentId);
   const [isEditing, setIsEditing] = useState(false);
@@ -39,11 +39,11 @@ export function ProgressPane({
   function describeLastClass(date: string): string {
     switch (getDayDifference(date, day.today)) {
       case 0:
-        return t('students.progress.lastClassToday');
+        return t('students.lastClass.today');
       case 1:
-        return t('students.progress.lastClassYesterday');
+        return t('students.lastClass.yesterday');
       default:
-        return t('students.progress.lastClassOn', {
+        return t('students.lastClass.onDate', {
           date: formatRelativeDate(date, day.today),
         });
     }
@@ -81,7 +81,9 @@ export function ProgressPane({
         title={student.displayName}
         subtitle={
           student.lastClassDate
-            ? `${rank} · ${describeLastClass(student.lastClassDate)}`
+            ? [rank, describeLastClass(student.lastClassDate)].join(
+                isWideTablet || isShort ? ' · ' : '\n',
+              )
             : rank
         }
         onBack={onBack}
