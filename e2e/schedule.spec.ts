@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { GymClient } from '../dev/server/gym-client';
+import { ACTIVE_REFRESH_INTERVAL_MS } from '../src/constants/sync';
 import {
   expect,
   expectAccessible,
@@ -14,8 +15,6 @@ import {
   getSlotButton,
   pickValue,
 } from './support/schedule-actions';
-
-const IDLE_REFRESH_INTERVAL_MS = 2 * 60_000;
 
 async function openSchedule(page: Page, gym: GymClient) {
   await signIn(page, gym.owner);
@@ -202,9 +201,14 @@ test(
     await pickValue(staffDevice, 'Starts', '12:00');
     await getButton(staffDevice, 'Save').tap();
     await expect(staffDevice.getByText('Class added')).toBeVisible();
-    await clock.fastForward(IDLE_REFRESH_INTERVAL_MS);
 
-    await expect(page.getByText('Lunch No-Gi')).toBeVisible();
+    // `fastForward` fires the sync timer once, and an idle kiosk refreshes on every fourth tick.
+    await expect(async () => {
+      await clock.fastForward(ACTIVE_REFRESH_INTERVAL_MS);
+      await expect(page.getByText('Lunch No-Gi')).toBeVisible({
+        timeout: 1000,
+      });
+    }).toPass({ intervals: [0], timeout: 30_000 });
     await expect(getStudentTile(page, 'Erin Walsh')).toBeEnabled();
   },
 );

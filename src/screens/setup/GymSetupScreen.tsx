@@ -11,8 +11,8 @@ import { useLayout } from '../../hooks/useLayout';
 import { useStoreSelector } from '../../redux/hooks';
 import { selectGym } from '../../redux/selectors';
 import type { RootScreenProps } from '../../types/navigation';
+import { SignOutDialog } from '../settings/SignOutDialog';
 import { GymSetupForm } from './GymSetupForm';
-import { SetupSignOutDialog } from './SetupSignOutDialog';
 
 export function GymSetupScreen({
   navigation,
@@ -24,7 +24,7 @@ export function GymSetupScreen({
   const [isSigningOut, setIsSigningOut] = useState(false);
   const isEditing = route.params?.isEditing ?? false;
   const signOutAction = {
-    label: t('setup.signOut'),
+    label: t('settings.signOut.action'),
     icon: LogOut,
     onPress: () => setIsSigningOut(true),
   };
@@ -59,9 +59,7 @@ export function GymSetupScreen({
       ) : (
         <SnapshotPlaceholder />
       )}
-      {isSigningOut && (
-        <SetupSignOutDialog onClose={() => setIsSigningOut(false)} />
-      )}
+      {isSigningOut && <SignOutDialog onClose={() => setIsSigningOut(false)} />}
     </ScreenFrame>
   );
 }
