@@ -15,7 +15,7 @@ import { selectIsSignInRequired, selectStudentsById } from './selectors';
 installFakeClock();
 
 const STUDENT_PATH = '/gyms/{gymId}/students/{id}';
-const { listDevices, updateStudent } = staffApi.endpoints;
+const { listDevices, saveStudentImport, updateStudent } = staffApi.endpoints;
 
 async function startStaffKiosk() {
   const kiosk = await startKiosk();
@@ -120,6 +120,22 @@ describe('a staff mutation', () => {
       expect(selectIsSignInRequired(kiosk.getState())).toBe(false);
     },
   );
+});
+
+it('waits longer than 10 s for an import to save', async () => {
+  const kiosk = await startKiosk();
+  kiosk.server.registerRoute('POST', '/gyms/{gymId}/student-imports', () => ({
+    status: 201,
+    body: {},
+  }));
+  kiosk.network.latencyMs = 30_000;
+
+  const save = kiosk.dispatch(
+    saveStudentImport.initiate({ gymId, saveImportRequest: { rows: [] } }),
+  );
+  await advanceTime(90_000);
+
+  expect(await save).toEqual({ data: {} });
 });
 
 describe('a staff query', () => {

@@ -48,6 +48,13 @@ function isCsvRequest(request: ApiRequest): boolean {
   return request.url.endsWith('.csv');
 }
 
+/** An import uploads a file, and then its confirmed rows as JSON of a similar size. */
+function getTimeoutMs(request: ApiRequest): number {
+  return isCsvRequest(request) || request.url.includes('/student-imports')
+    ? FILE_REQUEST_TIMEOUT_MS
+    : REQUEST_TIMEOUT_MS;
+}
+
 function getHeader(response: AxiosResponse, name: string): string | null {
   const value: unknown = response.headers[name];
   return typeof value === 'string' ? value : null;
@@ -113,8 +120,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
       params: request.params,
       data: request.body,
       responseType: expectsCsv ? 'arraybuffer' : undefined,
-      timeout:
-        sendsBytes || expectsCsv ? FILE_REQUEST_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+      timeout: getTimeoutMs(request),
       headers: {
         ...request.headers,
         ...(sendsBytes && { 'Content-Type': 'application/octet-stream' }),
