@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { runQuery } from './support/test-database.js';
 import { createTestGym, type TestGym } from './support/test-gym.js';
 import { START_TIME, startTestServer } from './support/test-server.js';
 
@@ -96,6 +97,18 @@ describe('creating a check-in', () => {
     await gym.api.delete(`${gym.path}/slots/${gym.slot.id}`).expect(204);
     const { id } = await gym.checkIn(student.id);
     expect(await gym.listActiveCheckInIds()).toEqual([id]);
+  });
+
+  it('acknowledges nothing when the commit fails', async () => {
+    const { gym, student } = await createGymWithStudent();
+    await runQuery(
+      server.database.url,
+      `create function raise_fault() returns trigger language plpgsql as 'begin raise exception data_exception; end';
+       create constraint trigger injected_fault after insert on check_ins initially deferred
+       for each row when (new.device_id = 'faulty') execute function raise_fault()`,
+    );
+    await gym.checkIn(student.id, { deviceId: 'faulty' }, 500);
+    expect(await gym.listActiveCheckInIds()).toEqual([]);
   });
 
   it('names the field of an impossible session date', async () => {

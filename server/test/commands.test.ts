@@ -1,4 +1,5 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { migrateDatabase } from '../src/db/migrate-database.js';
 import { runCommand } from './support/child-processes.js';
 import { createTestDatabase, runQuery } from './support/test-database.js';
 import {
@@ -69,6 +70,19 @@ describe('reset-password', () => {
 });
 
 describe('migrate', () => {
+  it('makes runs that start in the same instant wait for each other', async () => {
+    const database = await createTestDatabase();
+    onTestFinished(database.drop);
+    const results = await Promise.allSettled([
+      migrateDatabase(database.url),
+      migrateDatabase(database.url),
+    ]);
+    expect(results.map(result => result.status)).toEqual([
+      'fulfilled',
+      'fulfilled',
+    ]);
+  });
+
   it('applies each migration once when two processes run at once', async () => {
     const database = await createTestDatabase();
     onTestFinished(database.drop);

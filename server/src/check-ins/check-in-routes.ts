@@ -10,7 +10,7 @@ import {
   undoCheckInRequestSchema,
 } from './check-in-schemas.js';
 import {
-  createCheckIn,
+  commitCheckIn,
   createCheckInReply,
   type NewCheckIn,
 } from './create-check-in.js';
@@ -44,14 +44,7 @@ export const checkInRoutes = [
         ),
         deviceCreatedAt: new Date(body.createdAt),
       };
-      const result = await runGymTransaction(
-        context.database,
-        caller.gymId,
-        async (transaction, revision) => ({
-          ...(await createCheckIn(transaction, newCheckIn)),
-          revision,
-        }),
-      );
+      const result = await commitCheckIn(context.database, newCheckIn);
       return createCheckInReply(response, result);
     },
   }),

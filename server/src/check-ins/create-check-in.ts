@@ -1,6 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 import type { Response } from 'express';
-import type { Executor } from '../db/database.js';
+import type pg from 'pg';
+import type { Database, Executor } from '../db/database.js';
+import { runGymStatement } from '../db/gym-transaction.js';
 import { students } from '../db/schema.js';
 import { ApiError, createNotFoundError } from '../http/api-error.js';
 import { formatSessionId, type SessionKey } from '../sessions/session-id.js';
@@ -54,11 +56,10 @@ export const INSERT_CHECK_IN_SQL = `
   on conflict (gym_id, id) do nothing
   returning status`;
 
-async function insertCheckIn(
-  transaction: Executor,
-  checkIn: NewCheckIn,
-): Promise<CheckIn['status'] | undefined> {
-  const { rows } = await transaction.$client.query<Pick<CheckInRow, 'status'>>({
+type InsertedRow = Pick<CheckInRow, 'status'>;
+
+function buildInsertStatement(checkIn: NewCheckIn): pg.QueryConfig {
+  return {
     name: 'insert_check_in',
     text: INSERT_CHECK_IN_SQL,
     values: [
@@ -72,24 +73,23 @@ async function insertCheckIn(
       checkIn.createdAt.toISOString(),
       checkIn.deviceCreatedAt?.toISOString(),
     ],
-  });
-  return rows[0]?.status;
+  };
 }
 
-/** Idempotent by id. A second check-in of a student into a session is stored with status `duplicate`. */
-export async function createCheckIn(
-  transaction: Executor,
+/** With no inserted row, finds the check-in that was repeated, or throws the reason for the refusal. */
+async function getInsertResult(
+  executor: Executor,
   newCheckIn: NewCheckIn,
+  [insertedRow]: InsertedRow[],
 ): Promise<CheckInResult> {
   const { gymId, id, studentId, session } = newCheckIn;
   const sessionId = formatSessionId(session.slotId, session.date);
-  const status = await insertCheckIn(transaction, newCheckIn);
-  if (status) {
+  if (insertedRow) {
     return {
       checkIn: {
         ...newCheckIn,
         sessionId,
-        status,
+        status: insertedRow.status,
         undoneAt: null,
         removedBy: null,
         reason: null,
@@ -98,9 +98,9 @@ export async function createCheckIn(
     };
   }
 
-  const savedRow = await findCheckInRow(transaction, gymId, id);
+  const savedRow = await findCheckInRow(executor, gymId, id);
   if (!savedRow) {
-    const studentCount = await transaction.$count(
+    const studentCount = await executor.$count(
       students,
       and(eq(students.gymId, gymId), eq(students.id, studentId)),
     );
@@ -116,6 +116,30 @@ export async function createCheckIn(
     );
   }
   return { checkIn, isRepeat: true };
+}
+
+/** Idempotent by id. A second check-in of a student into a session is stored with status `duplicate`. */
+export async function createCheckIn(
+  transaction: Executor,
+  newCheckIn: NewCheckIn,
+): Promise<CheckInResult> {
+  const { rows } = await transaction.$client.query<InsertedRow>(
+    buildInsertStatement(newCheckIn),
+  );
+  return getInsertResult(transaction, newCheckIn, rows);
+}
+
+/** Like `createCheckIn`, as a transaction of its own that takes one round trip. */
+export async function commitCheckIn(
+  database: Database,
+  newCheckIn: NewCheckIn,
+): Promise<CheckInResult & { revision: number }> {
+  const { rows, revision } = await runGymStatement<InsertedRow>(
+    database,
+    newCheckIn.gymId,
+    buildInsertStatement(newCheckIn),
+  );
+  return { ...(await getInsertResult(database, newCheckIn, rows)), revision };
 }
 
 /** Call after the commit: the 409 for a duplicate must not roll its row back. */

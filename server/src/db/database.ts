@@ -16,6 +16,7 @@ export function createDatabase(config: Config, logger: Logger): Database {
     application_name: 'bowin-server',
     max: config.DATABASE_POOL_SIZE,
     keepAlive: true,
+    pipeline: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: config.STATEMENT_TIMEOUT_MS,
     // Releases the gym's row lock if a process freezes in the middle of a transaction.
@@ -55,7 +56,7 @@ export function definePreparedQuery<Query>(
   return memoize(buildQuery);
 }
 
-const BEGIN_STATEMENTS = {
+export const BEGIN_STATEMENTS = {
   readWrite: 'begin isolation level read committed',
   consistentRead: 'begin isolation level repeatable read read only',
 };

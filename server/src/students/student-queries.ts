@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Executor } from '../db/database.js';
 import { students } from '../db/schema.js';
 import { requireRow } from '../http/api-error.js';
@@ -19,21 +19,27 @@ export const studentNameSql = sql<
   string | null
 >`nullif(students.display_name, '')`;
 
-const STUDENT_COLUMNS = {
-  id: students.id,
-  gymId: students.gymId,
-  displayName: students.displayName,
-  beltId: students.beltId,
-  stripes: students.stripes,
-  classesSinceLastAward: sql<number>`greatest(0, students.class_count_offset + ${checkInsSinceAwardSql})`,
-  active: students.active,
-  lastAwardAt: students.lastAwardAt,
-  lastClassDate: sql<
-    string | null
-  >`(select max(check_ins.session_date) from ${activeCheckInsSql})`,
-  createdAt: students.createdAt,
-  updatedAt: students.updatedAt,
-};
+function formatTimestamp(column: Column): SQL {
+  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+/** Returns rows in their final form: mapping them in Drizzle, with three Dates each, doubles the cost of a snapshot. */
+async function selectStudents(
+  executor: Executor,
+  filter: SQL | undefined,
+): Promise<Student[]> {
+  const { rows } = await executor.execute<Student>(sql`
+    select id, gym_id as "gymId", display_name as "displayName", belt_id as "beltId", stripes, active,
+      greatest(0, class_count_offset + ${checkInsSinceAwardSql}) as "classesSinceLastAward",
+      (select max(check_ins.session_date) from ${activeCheckInsSql}) as "lastClassDate",
+      ${formatTimestamp(students.lastAwardAt)} as "lastAwardAt",
+      ${formatTimestamp(students.createdAt)} as "createdAt",
+      ${formatTimestamp(students.updatedAt)} as "updatedAt"
+    from students
+    where ${filter}
+    order by id`);
+  return rows;
+}
 
 /** Matches the gym's students that are not deleted, or one of them. */
 export function matchStudents(
@@ -52,11 +58,7 @@ export function listStudents(
   executor: Executor,
   gymId: string,
 ): Promise<Student[]> {
-  return executor
-    .select(STUDENT_COLUMNS)
-    .from(students)
-    .where(matchStudents(gymId))
-    .orderBy(students.id);
+  return selectStudents(executor, matchStudents(gymId));
 }
 
 export async function getStudent(
@@ -64,10 +66,7 @@ export async function getStudent(
   gymId: string,
   studentId: string,
 ): Promise<Student> {
-  const rows = await executor
-    .select(STUDENT_COLUMNS)
-    .from(students)
-    .where(matchStudents(gymId, studentId));
+  const rows = await selectStudents(executor, matchStudents(gymId, studentId));
   return requireRow(rows, 'student', studentId);
 }
 

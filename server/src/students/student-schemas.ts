@@ -6,9 +6,10 @@ import {
   idSchema,
   replyDateSchema,
   replyIdSchema,
-  replyTimestampSchema,
 } from '../http/field-schemas.js';
 import { LIMITS } from '../limits.js';
+
+const timestampTextSchema = z.string().meta({ format: 'date-time' });
 
 export const studentNameSchema = createTextSchema(LIMITS.studentNameMaxLength);
 export const classCountSchema = z.int().min(0).max(LIMITS.classCountMax);
@@ -22,10 +23,10 @@ export const studentSchema = z
     stripes: z.int(),
     classesSinceLastAward: z.int(),
     active: z.boolean(),
-    lastAwardAt: replyTimestampSchema.nullable(),
+    lastAwardAt: timestampTextSchema.nullable(),
     lastClassDate: replyDateSchema.nullable(),
-    createdAt: replyTimestampSchema,
-    updatedAt: replyTimestampSchema,
+    createdAt: timestampTextSchema,
+    updatedAt: timestampTextSchema,
   })
   .meta({ id: 'Student' });
 export type Student = z.output<typeof studentSchema>;
