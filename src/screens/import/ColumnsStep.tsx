@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Sheet } from '../../components/dialogs/Sheet';
-import { Notice } from '../../components/feedback/Notice';
 import { ChipGroup } from '../../components/inputs/ChipGroup';
 import { ChoiceRow } from '../../components/inputs/ChoiceRow';
 import { FieldFrame } from '../../components/inputs/FieldFrame';
 import { SwitchRow } from '../../components/inputs/SwitchRow';
 import { RowGroup } from '../../components/layout/Card';
 import { ListRow } from '../../components/layout/ListRow';
+import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Typography } from '../../components/text/Typography';
 import type {
   ImportColumn,
@@ -106,17 +106,10 @@ export function ColumnsStep({
   onChangeHeaderRow,
 }: ColumnsStepProps): ReactElement {
   const { t } = useTranslation();
-  const { problem, sheetNames, sheetIndex, headerRow, likelyHeaderRow } =
-    preview;
+  const { sheetNames, sheetIndex, headerRow, likelyHeaderRow } = preview;
   return (
-    <>
-      {problem ? (
-        <Notice message={t(`imports.columns.problems.${problem}`)} />
-      ) : (
-        <Typography color="textMuted">
-          {t('imports.columns.message')}
-        </Typography>
-      )}
+    <ScrollBody>
+      <Typography color="textMuted">{t('imports.columns.message')}</Typography>
       {sheetNames.length > 1 && (
         <FieldFrame label={t('imports.columns.sheet')}>
           <ChipGroup
@@ -151,7 +144,7 @@ export function ColumnsStep({
           />
         ))}
       </RowGroup>
-    </>
+    </ScrollBody>
   );
 }
 

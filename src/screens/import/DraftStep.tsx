@@ -12,7 +12,7 @@ interface DraftStepProps {
   flow: ImportFlow;
 }
 
-/** The body of the step that `draft` is at. */
+/** The body of the step that `draft` is at. Each step scrolls by itself, so it opens at its top. */
 export function DraftStep({
   draft,
   outcomes,

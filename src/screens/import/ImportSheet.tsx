@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { PillButton } from '../../components/buttons/PillButton';
 import { Sheet } from '../../components/dialogs/Sheet';
+import { Notice } from '../../components/feedback/Notice';
 import { ConnectionNotice } from './ConnectionNotice';
 import { DoneStep } from './DoneStep';
 import { DraftButtons } from './DraftButtons';
@@ -85,6 +86,7 @@ export function ImportSheet({ onClose }: { onClose(): void }): ReactElement {
   }
 
   const { step } = draft;
+  const { problem } = draft.preview;
   // A save cannot be called back, so the sheet stays until it has a result to show.
   const isSaving = step === 'review' && flow.isPending;
   const rowCount = outcomes.added.length + outcomes.updated.length;
@@ -93,7 +95,10 @@ export function ImportSheet({ onClose }: { onClose(): void }): ReactElement {
       title={t(`imports.${step}.title`)}
       subtitle={draft.source.name}
       hasUnsavedChanges={!isSaving && (step !== 'review' || rowCount > 0)}
-      hasOwnList={step === 'namesakes' || step === 'review'}
+      hasOwnList
+      banner={
+        problem && <Notice message={t(`imports.columns.problems.${problem}`)} />
+      }
       errorMessage={errorMessage}
       footer={<DraftButtons step={step} outcomes={outcomes} flow={flow} />}
       onClose={isSaving ? noop : onClose}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BeltPicker } from '../../components/belts/BeltPicker';
 import { PillButton } from '../../components/buttons/PillButton';
+import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Typography } from '../../components/text/Typography';
 import { useStoreSelector } from '../../redux/hooks';
 import { selectBelts } from '../../redux/selectors';
@@ -16,7 +17,7 @@ export function RanksStep({ ranks, onChange }: RanksStepProps): ReactElement {
   const { t } = useTranslation();
   const belts = useStoreSelector(selectBelts);
   return (
-    <>
+    <ScrollBody>
       <Typography color="textMuted">{t('imports.ranks.message')}</Typography>
       {ranks.map(rank => (
         <BeltPicker
@@ -47,6 +48,6 @@ export function RanksStep({ ranks, onChange }: RanksStepProps): ReactElement {
           }
         />
       )}
-    </>
+    </ScrollBody>
   );
 }
