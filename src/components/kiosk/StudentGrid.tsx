@@ -11,6 +11,7 @@ import {
 } from 'react';
 import {
   FlatList,
+  Keyboard,
   StyleSheet,
   View,
   type ListRenderItemInfo,
@@ -154,7 +155,7 @@ export const StudentGrid = memo(function StudentGrid({
         onScroll={trackTopRow}
         showsVerticalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         tabIndex={0}
         style={sessionId === null && styles.closedList}
       />

@@ -1,11 +1,17 @@
 import max from 'lodash/max';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useScheduleState } from '../../../hooks/useScheduleState';
-import { useGymId, useStoreSelector } from '../../../redux/hooks';
+import { requestSync } from '../../../redux/actions';
+import {
+  useGymId,
+  useStoreDispatch,
+  useStoreSelector,
+} from '../../../redux/hooks';
 import {
   selectCancellations,
   selectSlots,
   selectSnapshotSessions,
+  selectSyncStatus,
 } from '../../../redux/selectors';
 import { useListSessionsQuery } from '../../../services/api/staff-api.generated';
 import type { SessionSummary } from '../../../types/api';
@@ -37,7 +43,21 @@ export interface AttendanceDayView {
   selectDate(date: string): void;
 }
 
+/** A check-in that has just been sent is in neither the queue nor the snapshot until the next refresh. */
+function useRefreshAfterSending(): void {
+  const dispatch = useStoreDispatch();
+  const isQueueSent = useStoreSelector(
+    state => selectSyncStatus(state).pendingOperationCount === 0,
+  );
+  useEffect(() => {
+    if (isQueueSent) {
+      void dispatch(requestSync());
+    }
+  }, [dispatch, isQueueSent]);
+}
+
 export function useAttendanceDay(): AttendanceDayView {
+  useRefreshAfterSending();
   const gymId = useGymId();
   const { today, nowMs, timeZone, openClasses } = useScheduleState();
   const slots = useStoreSelector(selectSlots);
