@@ -98,3 +98,21 @@ test('relock notice', async ({ page, gym, clock, capture }) => {
   await expect(page.getByText(/Back to the kiosk in/).last()).toBeVisible();
   await capture('access-relock-notice');
 });
+
+test('rendering error', async ({ page, gym, clock, pageProblems, capture }) => {
+  pageProblems.allow(/injected fault/);
+  await signIn(page, gym.owner);
+  await openPinPad(page);
+  await clock.pause();
+  // The staff area formats a date while it renders.
+  await page.evaluate(() => {
+    Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', {
+      get() {
+        throw new Error('injected fault');
+      },
+    });
+  });
+  await enterPin(page, STAFF_PIN);
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await capture('access-rendering-error');
+});

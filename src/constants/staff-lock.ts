@@ -5,7 +5,8 @@ export const MAX_PIN_FAILURE_COUNT = 5;
 export const MIN_PIN_LOCKOUT_MS = 30_000;
 export const MAX_PIN_LOCKOUT_MS = 15 * 60_000;
 
-export const PIN_PAD_IDLE_TIMEOUT_MS = 20_000;
+/** Longer than the first lockout, so that staff can wait for its end at the pad. */
+export const PIN_PAD_IDLE_TIMEOUT_MS = 35_000;
 /** For a password form that covers the kiosk. */
 export const UNLOCK_FORM_IDLE_TIMEOUT_MS = 60_000;
 

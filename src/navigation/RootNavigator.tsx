@@ -35,10 +35,7 @@ export function RootNavigator(): ReactElement | null {
       <KioskDeviceControl />
       <RecoveryBoundary>
         <IdleRelock>
-          <NavigationContainer
-            theme={navigationTheme}
-            documentTitle={{ enabled: false }}
-          >
+          <NavigationContainer theme={navigationTheme}>
             <RootStack />
           </NavigationContainer>
         </IdleRelock>

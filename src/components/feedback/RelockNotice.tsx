@@ -45,6 +45,7 @@ const useStyles = createStyleHook(colors => ({
     inset: 0,
     alignItems: 'center',
     paddingHorizontal: SPACING.lg,
+    backgroundColor: colors.backdrop,
   },
   notice: {
     width: '100%',
@@ -58,7 +59,6 @@ const useStyles = createStyleHook(colors => ({
     borderWidth: 1,
     borderColor: colors.warning,
     backgroundColor: colors.warningSurface,
-    boxShadow: '0 6px 24px rgba(0, 0, 0, 0.35)',
   },
   texts: { flex: 1 },
 }));

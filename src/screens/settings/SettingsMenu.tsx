@@ -80,6 +80,13 @@ export function SettingsMenu({
             subtitle={account?.user.email}
             numberOfLines={1}
           />
+          <ListRow
+            icon={LogOut}
+            iconColor="danger"
+            title={t('settings.signOut.action')}
+            titleColor="danger"
+            onPress={() => setModal('signOut')}
+          />
         </RowGroup>
 
         <SectionTitle>{t('settings.thisDevice')}</SectionTitle>
@@ -150,15 +157,6 @@ export function SettingsMenu({
           </>
         )}
 
-        <RowGroup style={styles.group}>
-          <ListRow
-            icon={LogOut}
-            iconColor="danger"
-            title={t('settings.signOut.action')}
-            titleColor="danger"
-            onPress={() => setModal('signOut')}
-          />
-        </RowGroup>
         <Typography variant="caption" color="textMuted" align="center">
           {t('settings.version', { version: deviceInfo.getAppVersion() })}
         </Typography>

@@ -6,6 +6,8 @@ import { useState, type ReactElement } from 'react';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { SplitPane } from '../../components/layout/SplitPane';
 import { useLayout } from '../../hooks/useLayout';
+import { useStoreSelector } from '../../redux/hooks';
+import { selectAccount } from '../../redux/selectors';
 import { SettingsMenu } from './SettingsMenu';
 import { SettingsPane, type SettingsSection } from './SettingsPane';
 
@@ -64,8 +66,10 @@ function SplitScreen(): ReactElement {
 
 export function SettingsTab(): ReactElement {
   const { isTablet } = useLayout();
+  const role = useStoreSelector(state => selectAccount(state)?.role);
   if (isTablet) {
-    return <SplitScreen />;
+    // The key closes an owner's section when an instructor signs the device in again.
+    return <SplitScreen key={role} />;
   }
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -68,8 +68,11 @@ export function SyncSection(): ReactElement {
         <Notice
           icon={Clock}
           message={t('settings.sync.clockNotice', {
-            deviceTime: formatInstant(Date.now()),
-            serverTime: formatInstant(Date.now() + clockOffsetMs),
+            deviceTime: formatInstant(Date.now(), 'dayMonthYear'),
+            serverTime: formatInstant(
+              Date.now() + clockOffsetMs,
+              'dayMonthYear',
+            ),
           })}
         />
       )}
