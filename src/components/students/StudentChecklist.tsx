@@ -1,12 +1,13 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLayout } from '../../hooks/useLayout';
+import { useRosterSearch } from '../../hooks/useRosterSearch';
 import { useStoreSelector } from '../../redux/hooks';
 import { selectBeltsById } from '../../redux/selectors';
 import { SPACING } from '../../themes/metrics';
-import { searchRoster, type RosterEntry } from '../../utils/names';
+import type { RosterEntry } from '../../utils/names';
 import { MiniBelt } from '../belts/MiniBelt';
 import { ChoiceRow } from '../inputs/ChoiceRow';
 import { SearchField } from '../inputs/SearchField';
@@ -39,8 +40,7 @@ export function StudentChecklist<Entry extends RosterEntry>({
   const { formatRank } = useFormatters();
   const { gutter } = useLayout();
   const beltsById = useStoreSelector(selectBeltsById);
-  const [query, setQuery] = useState('');
-  const matches = useMemo(() => searchRoster(roster, query), [roster, query]);
+  const { query, changeQuery, matches, listRef } = useRosterSearch(roster);
 
   function renderRow({ item: entry }: { item: Entry }): ReactElement {
     const { id, displayName, beltId, stripes } = entry.student;
@@ -76,10 +76,11 @@ export function StudentChecklist<Entry extends RosterEntry>({
         <SearchField
           label={t('students.search', { count: roster.length })}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={changeQuery}
         />
       </View>
       <FlatList
+        ref={listRef}
         data={matches}
         keyExtractor={entry => entry.student.id}
         renderItem={renderRow}
@@ -89,6 +90,7 @@ export function StudentChecklist<Entry extends RosterEntry>({
         initialNumToRender={14}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={styles.rows}
       />
     </>

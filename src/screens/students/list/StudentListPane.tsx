@@ -5,10 +5,10 @@ import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { SnapshotPlaceholder } from '../../../components/feedback/SnapshotPlaceholder';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { useLayout } from '../../../hooks/useLayout';
+import { useRosterSearch } from '../../../hooks/useRosterSearch';
 import { useStoreSelector } from '../../../redux/hooks';
 import { selectHasSnapshot } from '../../../redux/selectors';
 import { SPACING } from '../../../themes/metrics';
-import { searchRoster } from '../../../utils/names';
 import {
   ABSENCE_THRESHOLDS_DAYS,
   applyStudentFilters,
@@ -45,7 +45,6 @@ export function StudentListPane({
   const hasSnapshot = useStoreSelector(selectHasSnapshot);
   const summaries = useStudentSummaries();
   const [filter, setFilter] = useState<StudentFilter>('active');
-  const [query, setQuery] = useState('');
   const [absenceThresholdDays, setAbsenceThresholdDays] = useState<number>(
     ABSENCE_THRESHOLDS_DAYS[0],
   );
@@ -56,9 +55,8 @@ export function StudentListPane({
     () => applyStudentFilters(summaries, absenceThresholdDays, day),
     [summaries, absenceThresholdDays, day],
   );
-  const matches = useMemo(
-    () => searchRoster(lists[filter], query),
-    [lists, filter, query],
+  const { query, changeQuery, matches, listRef } = useRosterSearch(
+    lists[filter],
   );
   const filterProps = { lists, filter, query, onChangeFilter: setFilter };
 
@@ -81,10 +79,11 @@ export function StudentListPane({
       )}
       {summaries.length > 0 && (
         <>
-          <StudentSearchBar {...filterProps} onChangeQuery={setQuery} />
+          <StudentSearchBar {...filterProps} onChangeQuery={changeQuery} />
           <FlatList
             // Another filter starts at its first row.
             key={filter}
+            ref={listRef}
             data={matches}
             keyExtractor={summary => summary.student.id}
             renderItem={({ item: summary }) => (

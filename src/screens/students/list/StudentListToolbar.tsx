@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { ChipGroup } from '../../../components/inputs/ChipGroup';
 import { FieldFrame } from '../../../components/inputs/FieldFrame';
+import { useLayout } from '../../../hooks/useLayout';
 import { SPACING } from '../../../themes/metrics';
 import {
   ABSENCE_THRESHOLDS_DAYS,
@@ -34,6 +35,7 @@ export function StudentListToolbar({
   onGrade,
 }: StudentListToolbarProps): ReactElement {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   return (
     <View style={styles.toolbar}>
       {filter === 'active' && (
@@ -64,7 +66,7 @@ export function StudentListToolbar({
         />
       )}
       {filter === 'absent' && (
-        <View style={styles.thresholds}>
+        <View style={[styles.thresholds, !isTablet && styles.phoneThresholds]}>
           <FieldFrame label={t('students.list.notSeenFor')}>
             <ChipGroup
               label={t('students.list.notSeenFor')}
@@ -84,9 +86,7 @@ export function StudentListToolbar({
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', flexWrap: 'wrap' },
-  thresholds: {
-    flex: 1,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
+  thresholds: { flex: 1, paddingVertical: SPACING.sm },
+  // On a phone, the list has no gutter of its own.
+  phoneThresholds: { paddingHorizontal: SPACING.lg },
 });
