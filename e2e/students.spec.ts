@@ -230,3 +230,26 @@ test(
     await expectAccessible(page);
   },
 );
+
+test(
+  'the history shows a removed check-in and a corrected rank',
+  { tag: '@phone' },
+  async ({ page, gym }) => {
+    const student = await gym.addStudent({ stripes: 1 });
+    const checkIn = await gym.addCheckIn(student.id, gym.sessionId);
+    await gym.sendRequest('POST', `/checkins/${checkIn.id}/remove`, {
+      reason: 'Only watched',
+    });
+    await gym.sendGymRequest('PATCH', `/students/${student.id}`, {
+      stripes: 2,
+    });
+
+    await openProgress(page, gym, 'Erin Walsh');
+
+    await expect(page.getByText(/removed by .+: Only watched$/)).toBeVisible();
+    await expect(
+      page.getByText('Corrected to White belt · 2 stripes'),
+    ).toBeVisible();
+    await expect(page.getByText(/was White belt · 1 stripe$/)).toBeVisible();
+  },
+);
