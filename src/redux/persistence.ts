@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import {
   getStoredState,
   type PersistConfig,
@@ -9,6 +10,8 @@ import { reportError } from '../services/report-error';
 const KEY_PREFIX = 'persist:';
 const UNREADABLE_KEY_PREFIX = 'unreadable:';
 const FORMAT_VERSION = 1;
+
+type StoredState = Record<string, unknown>;
 
 interface PersistOptions<State> {
   key: string;
@@ -30,6 +33,22 @@ export function createPersistConfig<State>({
   fields,
   isValid = () => true,
 }: PersistOptions<State>): PersistConfig<State> {
+  /** The state that `store` holds. */
+  let lastStoredState: StoredState = {};
+
+  /** redux-persist writes the state back right after reading it, which would slow every start. */
+  async function writeChangedState(
+    itemKey: string,
+    state: StoredState,
+  ): Promise<void> {
+    if (fields.some(field => state[field] !== lastStoredState[field])) {
+      // getStoredState expects each field to be encoded on its own.
+      const encodedFields = mapValues(state, value => JSON.stringify(value));
+      store.set(itemKey, JSON.stringify(encodedFields));
+      lastStoredState = { ...state };
+    }
+  }
+
   return {
     key,
     keyPrefix: KEY_PREFIX,
@@ -37,10 +56,10 @@ export function createPersistConfig<State>({
     whitelist: fields,
     // After a rehydration timeout, redux-persist overwrites the stored state with the initial state.
     timeout: 0,
+    serialize: false,
     storage: {
       getItem: async (itemKey: string) => store.getString(itemKey),
-      setItem: async (itemKey: string, json: string) =>
-        store.set(itemKey, json),
+      setItem: writeChangedState,
       removeItem: async (itemKey: string) => store.remove(itemKey),
     },
     writeFailHandler: error => reportError(`Storing ${key} failed`, error),
@@ -53,6 +72,7 @@ export function createPersistConfig<State>({
         if (!isCurrentFormat(storedState) || !isValid(storedState)) {
           throw new TypeError(`expected format version ${FORMAT_VERSION}`);
         }
+        lastStoredState = { ...storedState };
         return storedState;
       } catch (error) {
         reportError(`Stored ${key} is unreadable`, error);

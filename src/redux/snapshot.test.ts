@@ -166,6 +166,18 @@ describe('the stored cache', () => {
     expect(kiosk.adapters.storage.cache.writtenKeys).toEqual(['persist:sync']);
   });
 
+  it('is not written back after a restart', async () => {
+    const kiosk = await startKiosk();
+    kiosk.adapters.storage.cache.writtenKeys.length = 0;
+
+    await kiosk.restart();
+    await advanceTime(1000);
+
+    expect(kiosk.adapters.storage.cache.writtenKeys).not.toContain(
+      'persist:cache',
+    );
+  });
+
   it('opens with no network after 8 days, and reports when it was last confirmed', async () => {
     const kiosk = await startKiosk();
     await advanceTime(30_000);
