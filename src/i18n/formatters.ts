@@ -96,6 +96,12 @@ export function createFormatters(
       : t('common.beltName', { name });
   }
 
+  function formatRank(beltName: string, stripes: number): string {
+    return stripes === 0
+      ? formatBeltName(beltName)
+      : `${formatBeltName(beltName)} · ${t('common.stripes', { count: stripes })}`;
+  }
+
   return {
     languageTag,
     uses24HourClock,
@@ -108,9 +114,10 @@ export function createFormatters(
     formatWeekday: (weekday, length) =>
       formatDate(addDays(ANY_SUNDAY, weekday), `${length}Weekday`),
     formatNumber: value => getNumberFormatter().format(value),
-    formatRank: (beltName, stripes) =>
-      stripes === 0
-        ? formatBeltName(beltName)
-        : `${formatBeltName(beltName)} · ${t('common.stripes', { count: stripes })}`,
+    // Every tile needs its rank, and a gym has few distinct ones.
+    formatRank: memoize(
+      formatRank,
+      (beltName, stripes) => `${stripes} ${beltName}`,
+    ),
   };
 }

@@ -9,6 +9,7 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   FlatList,
   Keyboard,
@@ -55,6 +56,7 @@ export const StudentGrid = memo(function StudentGrid({
   sessionId,
   onPressStudent,
 }: StudentGridProps): ReactElement {
+  const checkedInLabel = useTranslation().t('kiosk.checkedIn');
   const { height, isTablet } = useLayout();
   const { grid, leftPadding } = useKioskLayout();
   const beltsById = useStoreSelector(selectBeltsById);
@@ -121,16 +123,18 @@ export const StudentGrid = memo(function StudentGrid({
   const renderRow = useCallback(
     ({ item: row }: ListRenderItemInfo<RosterEntry[]>) => (
       <View style={[styles.row, { paddingLeft: leftPadding }]}>
-        {row.map(({ student }) => {
+        {row.map(({ student }, columnIndex) => {
           const belt = beltsById[student.beltId];
           return (
             belt && (
               <StudentTile
-                key={student.id}
+                // A search then updates the tiles, which is cheaper than mounting new ones.
+                key={columnIndex}
                 student={student}
                 belt={belt}
                 sessionId={sessionId}
                 layout={grid}
+                checkedInLabel={checkedInLabel}
                 onPress={onPressStudent}
               />
             )
@@ -138,7 +142,7 @@ export const StudentGrid = memo(function StudentGrid({
         })}
       </View>
     ),
-    [beltsById, grid, leftPadding, onPressStudent, sessionId],
+    [beltsById, checkedInLabel, grid, leftPadding, onPressStudent, sessionId],
   );
 
   return (
@@ -152,6 +156,7 @@ export const StudentGrid = memo(function StudentGrid({
         getItemLayout={getRowLayout}
         initialNumToRender={Math.ceil(height / rowHeight) - 1}
         windowSize={3}
+        maxToRenderPerBatch={2}
         onScroll={trackTopRow}
         showsVerticalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

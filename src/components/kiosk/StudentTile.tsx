@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useRef, type ReactElement } from 'react';
 import { Pressable, Text, View, type TextStyle } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStyleHook, useTheme } from '../../hooks/useTheme';
@@ -29,6 +28,7 @@ interface StudentTileProps {
   /** Null while no class is open, which disables the tile. */
   sessionId: string | null;
   layout: GridLayout;
+  checkedInLabel: string;
   onPress(student: Student): void;
 }
 
@@ -42,9 +42,9 @@ export const StudentTile = memo(function StudentTile({
   belt,
   sessionId,
   layout,
+  checkedInLabel,
   onPress,
 }: StudentTileProps): ReactElement {
-  const { t } = useTranslation();
   const { formatRank } = useFormatters();
   const { colors } = useTheme();
   const styles = useStyles();
