@@ -19,7 +19,7 @@ export async function pickValue(
   label: string,
   value: string,
 ): Promise<void> {
-  const field = page.getByRole('button', { name: `${label}, ` });
+  const field = page.getByRole('button', { name: new RegExp(`^${label}, `) });
   await field.tap();
   await page.getByTestId('date-time-picker').fill(value);
   await field.tap();

@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyleHook } from '../../hooks/useTheme';
 import { BELT_COLORS } from '../../themes/palettes';
@@ -11,7 +11,10 @@ interface MiniBeltProps {
 }
 
 /** The belt on a tile or a row. It is decorative: the parent's label names the rank. */
-export function MiniBelt({ belt, stripes }: MiniBeltProps): ReactElement {
+export const MiniBelt = memo(function MiniBelt({
+  belt,
+  stripes,
+}: MiniBeltProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.belt, { backgroundColor: belt.colorHex }]}>
@@ -31,7 +34,7 @@ export function MiniBelt({ belt, stripes }: MiniBeltProps): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook(colors => ({
   belt: {

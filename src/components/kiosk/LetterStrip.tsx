@@ -13,6 +13,36 @@ const LETTER_HEIGHT = 16;
 const BUBBLE_SIZE = 72;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
+interface LetterProps {
+  letter: string;
+  top: number;
+  isUsed: boolean;
+  isActive: boolean;
+}
+
+const Letter = memo(function Letter({
+  letter,
+  top,
+  isUsed,
+  isActive,
+}: LetterProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Text
+      allowFontScaling={false}
+      aria-disabled={!isUsed}
+      style={[
+        styles.letter,
+        { top },
+        !isUsed && styles.unusedLetter,
+        isActive && styles.activeLetter,
+      ]}
+    >
+      {letter}
+    </Text>
+  );
+});
+
 interface LetterStripProps {
   /** The letters that have students, in order. */
   usedLetters: string[];
@@ -34,7 +64,7 @@ export const LetterStrip = memo(function LetterStrip({
     letter => letter !== OTHER_INDEX_LETTER || usedLetters.includes(letter),
   );
   const cellHeight = height / letters.length;
-  const labelInterval = height > 0 ? Math.ceil(LETTER_HEIGHT / cellHeight) : 1;
+  const labelInterval = Math.ceil(LETTER_HEIGHT / cellHeight);
 
   function selectLetterAt({ y }: { y: number }): void {
     const index = clamp(Math.floor(y / cellHeight), 0, letters.length - 1);
@@ -81,23 +111,19 @@ export const LetterStrip = memo(function LetterStrip({
           onLayout={event => setHeight(event.nativeEvent.layout.height)}
           style={styles.strip}
         >
-          {letters.map((letter, index) => (
-            <View key={letter} style={styles.cell}>
-              {index % labelInterval === 0 && (
-                <Text
-                  allowFontScaling={false}
-                  aria-disabled={!usedLetters.includes(letter)}
-                  style={[
-                    styles.letter,
-                    !usedLetters.includes(letter) && styles.unusedLetter,
-                    letter === activeLetter && styles.activeLetter,
-                  ]}
-                >
-                  {letter}
-                </Text>
-              )}
-            </View>
-          ))}
+          {height > 0 &&
+            letters.map(
+              (letter, index) =>
+                index % labelInterval === 0 && (
+                  <Letter
+                    key={letter}
+                    letter={letter}
+                    top={(index + 0.5) * cellHeight - LETTER_HEIGHT / 2}
+                    isUsed={usedLetters.includes(letter)}
+                    isActive={letter === activeLetter}
+                  />
+                ),
+            )}
         </View>
       </GestureDetector>
       {touchedIndex !== null && (
@@ -126,14 +152,10 @@ export const LetterStrip = memo(function LetterStrip({
 const useStyles = createStyleHook(colors => ({
   container: { marginBottom: 12 },
   strip: { flex: 1, width: LETTER_STRIP_WIDTH },
-  cell: {
-    flex: 1,
-    minHeight: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   letter: {
     position: 'absolute',
+    width: LETTER_STRIP_WIDTH,
+    textAlign: 'center',
     fontFamily: FONTS.bold,
     fontSize: 13,
     lineHeight: LETTER_HEIGHT,

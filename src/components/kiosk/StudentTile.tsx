@@ -53,6 +53,18 @@ export const StudentTile = memo(function StudentTile({
       sessionId !== null && selectIsCheckedIn(state, sessionId, student.id),
   );
 
+  const touchedStudentIdRef = useRef<string | null>(null);
+
+  /** A sync can move another student onto this tile while a finger is on it. */
+  function handlePress(): void {
+    const touchedStudentId = touchedStudentIdRef.current ?? student.id;
+    touchedStudentIdRef.current = null;
+    if (touchedStudentId === student.id) {
+      onPress(student);
+    }
+  }
+
+  const label = `${student.displayName}, ${formatRank(belt.name, student.stripes)}`;
   const { tileWidth, tileHeight, fontScale } = layout;
   const textWidth = tileWidth - 2 * TILE_PADDING;
   const { firstName, remainder } = splitName(student.displayName);
@@ -73,15 +85,12 @@ export const StudentTile = memo(function StudentTile({
     <Pressable
       testID="student-tile"
       role="button"
-      aria-label={t(
-        isCheckedIn ? 'kiosk.checkedInTileLabel' : 'kiosk.tileLabel',
-        {
-          name: student.displayName,
-          rank: formatRank(belt.name, student.stripes),
-        },
-      )}
+      aria-label={isCheckedIn ? `${label}, ${checkedInLabel}` : label}
       disabled={sessionId === null}
-      onPress={() => onPress(student)}
+      onPressIn={() => {
+        touchedStudentIdRef.current = student.id;
+      }}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.tile,
         { width: tileWidth, height: tileHeight },

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { buildBelt, buildStudent, TEST_BELT_ID } from '../../../test/builders';
 import {
@@ -177,6 +177,18 @@ describe('a tap on a name', () => {
     expect(server.listActiveCheckIns()).toMatchObject([
       { studentId: students[1].id },
     ]);
+  });
+
+  it('is ignored when a sync puts another student under the finger', async () => {
+    const { server } = await renderApp();
+    const tile = getTile(ERIN);
+    fireEvent(tile, 'pressIn');
+    server.updateStudent(ERIN.id, { active: false });
+    await advanceAppTime(30_000);
+
+    await tapElement(tile);
+
+    expect(server.listActiveCheckIns()).toEqual([]);
   });
 
   it('says that the check-in was not saved when storage fails', async () => {
