@@ -5,7 +5,6 @@ import {
   getGymInstantMs,
   getGymTime,
   getWeekday,
-  listTimeZones,
 } from './gym-time';
 
 describe('an instant in the time zone of the gym', () => {
@@ -58,10 +57,4 @@ describe('calendar dates', () => {
       1, 7,
     ]);
   });
-});
-
-it('lists current zone names and the aliases that devices report', () => {
-  expect(listTimeZones()).toEqual(
-    expect.arrayContaining(['Europe/Kyiv', 'Asia/Calcutta', 'UTC']),
-  );
 });

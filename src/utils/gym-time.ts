@@ -51,7 +51,3 @@ export function getDayDifference(fromDate: string, toDate: string): number {
 export function getWeekday(date: string): number {
   return new Date(date).getUTCDay() || 7;
 }
-
-export function listTimeZones(): string[] {
-  return moment.tz.names();
-}

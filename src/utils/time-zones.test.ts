@@ -1,5 +1,9 @@
 import { searchRoster } from './names';
-import { getTimeZoneCity, listTimeZoneOptions } from './time-zones';
+import {
+  getTimeZoneCity,
+  isKnownTimeZone,
+  listTimeZoneOptions,
+} from './time-zones';
 
 describe('getTimeZoneCity', () => {
   it.each([
@@ -31,4 +35,13 @@ describe('listTimeZoneOptions', () => {
 
     expect(matches.map(option => option.timeZone)).toEqual([expectedTimeZone]);
   });
+});
+
+describe('isKnownTimeZone', () => {
+  it.each(['Europe/Kyiv', 'Asia/Calcutta', 'UTC'])(
+    'accepts %s, which a device may report',
+    timeZone => {
+      expect(isKnownTimeZone(timeZone)).toBe(true);
+    },
+  );
 });
