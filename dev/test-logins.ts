@@ -4,7 +4,7 @@ import { queryDatabase } from './server/database';
 import { STAFF_PIN } from './server/gym-client';
 import type { ServerProcess } from './server/start-server';
 
-const PASSWORD = 'bowin-test-login';
+const TEST_PASSWORD = 'bowin-test-login';
 const NEW_OWNER_EMAIL = 'new@example.com';
 const SAMPLE_OWNER_EMAIL = 'sample@example.com';
 const SAMPLE_INSTRUCTOR_EMAIL = 'instructor@example.com';
@@ -24,17 +24,17 @@ export async function addTestLogins(server: ServerProcess): Promise<void> {
   }
   await server.createOwner({
     email: NEW_OWNER_EMAIL,
-    password: PASSWORD,
+    password: TEST_PASSWORD,
     displayName: 'Alex Morgan',
   });
   const sampleOwner = await server.createOwner({
     email: SAMPLE_OWNER_EMAIL,
-    password: PASSWORD,
+    password: TEST_PASSWORD,
   });
   await createSampleGym(server, sampleOwner, {
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     extraSlots: OPEN_MAT_TIMETABLE,
-    instructor: { email: SAMPLE_INSTRUCTOR_EMAIL, password: PASSWORD },
+    instructor: { email: SAMPLE_INSTRUCTOR_EMAIL, password: TEST_PASSWORD },
   });
 }
 
@@ -47,7 +47,7 @@ export async function describeTestLogins(
     return [];
   }
   return [
-    `Test logins, with the password ${PASSWORD}`,
+    `Test logins, with the password ${TEST_PASSWORD}`,
     `  ${SAMPLE_OWNER_EMAIL}  a sample gym (staff area: hold the top left corner for 3 s, PIN ${STAFF_PIN})`,
     `  ${NEW_OWNER_EMAIL}     a new owner with an empty gym`,
   ];

@@ -16,6 +16,7 @@ import {
   type ServerProcess,
 } from '../../dev/server/start-server';
 import type { ClassSlot } from '../../src/types/api';
+import { getSessionId as buildSessionId } from '../../src/utils/class-windows';
 import { GymClock, START_TIME_MS, TODAY } from './clock';
 import { PageProblems } from './page-problems';
 
@@ -38,7 +39,7 @@ interface TestFixtures {
 }
 
 export function getSessionId(slot: Pick<ClassSlot, 'id'>, date = TODAY) {
-  return `${slot.id}_${date}`;
+  return buildSessionId(slot.id, date);
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
