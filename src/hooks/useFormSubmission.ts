@@ -34,7 +34,12 @@ export function useFormSubmission<Values extends FieldValues, Output>(
         if (!refusal) {
           throw error;
         }
-        form.setError(refusal.field, { message: refusal.message });
+        // Focusing scrolls the field and its message into view.
+        form.setError(
+          refusal.field,
+          { message: refusal.message },
+          { shouldFocus: true },
+        );
       }
     }),
   );

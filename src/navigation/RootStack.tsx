@@ -5,11 +5,11 @@ import { useGymOpening } from '../hooks/useGymOpening';
 import { useStoreSelector } from '../redux/hooks';
 import {
   selectAuthStatus,
+  selectIsFirstSetup,
   selectIsOwner,
   selectIsSignInRequired,
   selectIsStaffUnlocked,
 } from '../redux/selectors';
-import { selectIsFirstSetup } from '../redux/selectors/access-selectors';
 import type { StoreState } from '../redux/types';
 import { SignInAgainScreen } from '../screens/auth/SignInAgainScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';

@@ -1,3 +1,4 @@
+export * from './access-selectors';
 export * from './auth-selectors';
 export * from './check-in-selectors';
 export * from './snapshot-selectors';

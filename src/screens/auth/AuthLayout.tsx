@@ -7,6 +7,8 @@ import { SPACING } from '../../themes/metrics';
 
 const MIN_HEIGHT_FOR_PICTURE = 580;
 const MIN_HEIGHT_FOR_HEADING = 370;
+/** Safe-area insets take less of the window than this, and a keyboard more. */
+const MIN_KEYBOARD_HEIGHT = 150;
 
 interface AuthLayoutProps {
   picture: ReactNode;
@@ -27,7 +29,9 @@ export function AuthLayout({
   const { height: windowHeight, fontScale } = useLayout();
   const [height, setHeight] = useState(windowHeight);
   const hasRoomForPicture = height / fontScale >= MIN_HEIGHT_FOR_PICTURE;
-  const hasRoomForHeading = height / fontScale >= MIN_HEIGHT_FOR_HEADING;
+  const isKeyboardOpen = windowHeight - height >= MIN_KEYBOARD_HEIGHT;
+  const hasRoomForHeading =
+    !isKeyboardOpen || height / fontScale >= MIN_HEIGHT_FOR_HEADING;
   return (
     <View
       style={styles.fill}

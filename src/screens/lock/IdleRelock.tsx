@@ -11,8 +11,10 @@ import {
   useRelockCountdown,
 } from '../../hooks/useRelockCountdown';
 import { useStoreSelector } from '../../redux/hooks';
-import { selectIsStaffUnlocked } from '../../redux/selectors';
-import { selectIsFirstSetup } from '../../redux/selectors/access-selectors';
+import {
+  selectIsFirstSetup,
+  selectIsStaffUnlocked,
+} from '../../redux/selectors';
 
 /** Locks the staff area after a period without a touch on its children. */
 export function IdleRelock({

@@ -3,11 +3,11 @@ import { BackHandler, Platform, StatusBar } from 'react-native';
 import { useStore } from 'react-redux';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useStoreSelector } from '../../redux/hooks';
-import { selectAuthStatus } from '../../redux/selectors';
 import {
+  selectAuthStatus,
   selectIsKioskShown,
   selectStaffPinHash,
-} from '../../redux/selectors/access-selectors';
+} from '../../redux/selectors';
 import type { StoreState } from '../../redux/types';
 import { startProvisionedLockTask } from '../../services/lock/lock-task';
 import { reportError } from '../../services/report-error';

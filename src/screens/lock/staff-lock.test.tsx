@@ -13,6 +13,7 @@ import {
   pressButton,
   STAFF_PIN,
 } from '../../../test/staff-actions';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
 
 installFakeClock();
 
@@ -147,4 +148,22 @@ describe('the attempt limit', () => {
 
     expect(isTicked(ERIN)).toBe(true);
   });
+});
+
+it('leaves no screen or listener behind after repeated visits', async () => {
+  const { adapters } = await renderKiosk();
+  const countResources = () => ({
+    screenCount: screen.UNSAFE_getAllByType(ScreenFrame).length,
+    listenerCount: adapters.getListenerCount(),
+  });
+  const expectedCounts = countResources();
+
+  for (let index = 0; index < 3; index += 1) {
+    await openPinPad();
+    await pressButton('Cancel');
+    await openStaffArea();
+    await pressButton('Back to kiosk');
+  }
+
+  expect(countResources()).toEqual(expectedCounts);
 });

@@ -35,7 +35,7 @@ import { NewPinSheet } from '../lock/NewPinSheet';
 import { DeviceNameDialog } from './device/DeviceNameDialog';
 import type { SettingsSection } from './SettingsPane';
 import { SignOutDialog } from './SignOutDialog';
-import { useSyncSummary } from './sync/useSyncSummary';
+import { useSyncHealth } from './sync/useSyncHealth';
 
 interface SettingsMenuProps {
   /** The section in the second pane of a tablet. */
@@ -55,7 +55,7 @@ export function SettingsMenu({
   const { theme, language } = useStoreSelector(selectPreferences);
   const deviceName = useDeviceName();
   const lockStatus = useSingleAppLockStatus();
-  const syncSummary = useSyncSummary();
+  const syncHealth = useSyncHealth();
   const [modal, setModal] = useState<'deviceName' | 'pin' | 'signOut'>();
   const closeModal = (): void => setModal(undefined);
 
@@ -99,9 +99,9 @@ export function SettingsMenu({
           <ListRow
             {...getSectionRowProps('sync')}
             icon={RefreshCw}
-            subtitle={syncSummary.text}
+            subtitle={syncHealth.text}
             subtitleColor={
-              syncSummary.tone === 'accent' ? 'textMuted' : syncSummary.tone
+              syncHealth.tone === 'accent' ? 'textMuted' : syncHealth.tone
             }
           />
           <ListRow

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { MAX_CONTENT_WIDTH } from '../../themes/metrics';
 import { AccountSection } from './account/AccountSection';
 import { LanguageSection } from './device/LanguageSection';
 import { SingleAppLockSection } from './device/SingleAppLockSection';
@@ -38,13 +36,9 @@ export function SettingsPane({
   return (
     <>
       <ScreenHeader title={t(`settings.${section}.title`)} onBack={onBack} />
-      <ScrollBody contentStyle={styles.body}>
+      <ScrollBody>
         <Section />
       </ScrollBody>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { width: '100%', maxWidth: MAX_CONTENT_WIDTH + 120 },
-});

@@ -10,8 +10,11 @@ import { useFailureMessage } from '../../hooks/useFailureMessage';
 import { usePinCheck } from '../../hooks/usePinCheck';
 import { signOut } from '../../redux/actions';
 import { useStoreDispatch, useStoreSelector } from '../../redux/hooks';
-import { selectAccount, selectSyncStatus } from '../../redux/selectors';
-import { selectStaffPinHash } from '../../redux/selectors/access-selectors';
+import {
+  selectAccount,
+  selectStaffPinHash,
+  selectSyncStatus,
+} from '../../redux/selectors';
 import { stopLockTask } from '../../services/lock/lock-task';
 import { reportError } from '../../services/report-error';
 import { PASSWORD_FIELD_PROPS } from '../auth/account-fields';

@@ -23,7 +23,7 @@ import {
 import type { RootNavigation } from '../../../types/navigation';
 import { StatusCard } from '../StatusCard';
 import { SetAsideList } from './SetAsideList';
-import { useSyncSummary } from './useSyncSummary';
+import { useSyncHealth } from './useSyncHealth';
 
 function SyncButton(): ReactElement {
   const { t } = useTranslation();
@@ -49,7 +49,7 @@ function SyncButton(): ReactElement {
 export function SyncSection(): ReactElement {
   const { t } = useTranslation();
   const formatInstant = useInstantFormatter();
-  const summary = useSyncSummary();
+  const health = useSyncHealth();
   const { pendingOperationCount, snapshotConfirmedAt, clockOffsetMs } =
     useStoreSelector(selectSyncStatus);
   const unreadableCount = useStoreSelector(selectUnreadableEntryCount);
@@ -57,9 +57,9 @@ export function SyncSection(): ReactElement {
   return (
     <>
       <StatusCard
-        icon={summary.tone === 'accent' ? CloudCheck : CloudAlert}
-        tone={summary.tone}
-        title={summary.text}
+        icon={health.tone === 'accent' ? CloudCheck : CloudAlert}
+        tone={health.tone}
+        title={health.text}
         message={t('settings.sync.message')}
       >
         <SyncButton />

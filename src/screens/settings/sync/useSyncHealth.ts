@@ -8,13 +8,13 @@ import {
   selectUnreadableEntryCount,
 } from '../../../redux/selectors';
 
-export interface SyncSummary {
+export interface SyncHealth {
   text: string;
   tone: 'accent' | 'warning' | 'danger';
 }
 
 /** The state of syncing in one line, which names the most serious problem. */
-export function useSyncSummary(): SyncSummary {
+export function useSyncHealth(): SyncHealth {
   const { t } = useTranslation();
   const { isOffline, pendingOperationCount, clockOffsetMs } =
     useStoreSelector(selectSyncStatus);
