@@ -1,7 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import concurrently from 'concurrently';
 import { getFreePort } from './ports';
-import { startDevelopmentPreview } from './preview/preview-server';
 import { createDevelopmentDatabaseIfMissing } from './server/database';
 import { startServerProcess } from './server/start-server';
 import {
@@ -15,6 +14,8 @@ import { addTestLogins, describeTestLogins } from './test-logins';
 
 const HEALTH_POLL_INTERVAL_MS = 250;
 
+type Ports = Record<'server' | 'metro' | 'preview', number>;
+
 /** Creates, migrates and seeds the database, and returns the lines that describe its test logins. */
 async function prepareDatabase(): Promise<string[]> {
   await createDevelopmentDatabaseIfMissing();
@@ -27,12 +28,8 @@ async function prepareDatabase(): Promise<string[]> {
   }
 }
 
-/** Resolves after a signal or when either process exits, and stops the other one first. */
-async function runServerAndMetro(
-  host: string,
-  serverPort: number,
-  metroPort: number,
-): Promise<void> {
+/** Resolves after a signal or when any process exits, and stops the others first. */
+async function runProcesses(host: string, ports: Ports): Promise<void> {
   const { result } = concurrently(
     [
       {
@@ -42,14 +39,20 @@ async function runServerAndMetro(
         env: {
           DATABASE_URL,
           HOST: host,
-          PORT: serverPort,
+          PORT: ports.server,
           LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
         },
       },
       {
         name: 'metro',
-        command: `react-native start --no-interactive --host ${host} --port ${metroPort}`,
+        command: `react-native start --no-interactive --host ${host} --port ${ports.metro}`,
         cwd: PROJECT_DIRECTORY,
+      },
+      {
+        name: 'preview',
+        command: 'tsx dev/preview/serve-sources.ts',
+        cwd: PROJECT_DIRECTORY,
+        env: { PORT: ports.preview, API_URL: `http://${host}:${ports.server}` },
       },
     ],
     { killOthersOn: ['success', 'failure'] },
@@ -60,9 +63,9 @@ async function runServerAndMetro(
   });
 }
 
-async function waitUntilHealthy(serverUrl: string): Promise<void> {
+async function waitUntilHealthy(apiUrl: string): Promise<void> {
   const isHealthy = (): Promise<boolean> =>
-    fetch(`${serverUrl}/health`).then(
+    fetch(`${apiUrl}/health`).then(
       response => response.ok,
       () => false,
     );
@@ -72,27 +75,35 @@ async function waitUntilHealthy(serverUrl: string): Promise<void> {
   }
 }
 
-async function startDevelopment(): Promise<void> {
-  const host = process.env.HOST || LOOPBACK_HOST;
-  const serverPort = await getFreePort('PORT', 3000, host);
-  const metroPort = await getFreePort('METRO_PORT', 8081, host);
-  const previewPort = await getFreePort('PREVIEW_PORT', 5173, LOOPBACK_HOST);
-  const testLoginLines = await prepareDatabase();
-
-  const serverUrl = `http://${host}:${serverPort}`;
-  const preview = await startDevelopmentPreview(previewPort, serverUrl);
-  const summaryLines = [
-    `Browser preview  ${preview.url}`,
+async function printSummaryWhenReady(
+  host: string,
+  ports: Ports,
+  testLoginLines: string[],
+): Promise<void> {
+  const serverUrl = `http://${host}:${ports.server}`;
+  const previewUrl = `http://${LOOPBACK_HOST}:${ports.preview}`;
+  await waitUntilHealthy(serverUrl);
+  await waitUntilHealthy(`${previewUrl}/api`);
+  const lines = [
+    `Browser preview  ${previewUrl}`,
     `Server           ${serverUrl}`,
-    `Metro            http://${host}:${metroPort}`,
+    `Metro            http://${host}:${ports.metro}`,
     '',
     ...testLoginLines,
   ];
-  void waitUntilHealthy(serverUrl).then(() =>
-    console.log(`\n${summaryLines.join('\n')}\n`),
-  );
-  await runServerAndMetro(host, serverPort, metroPort);
-  await preview.stop();
+  console.log(`\n${lines.join('\n')}\n`);
+}
+
+async function startDevelopment(): Promise<void> {
+  const host = process.env.HOST || LOOPBACK_HOST;
+  const ports = {
+    server: await getFreePort('PORT', 3000, host),
+    metro: await getFreePort('METRO_PORT', 8081, host),
+    preview: await getFreePort('PREVIEW_PORT', 5173, LOOPBACK_HOST),
+  };
+  const testLoginLines = await prepareDatabase();
+  void printSummaryWhenReady(host, ports, testLoginLines);
+  await runProcesses(host, ports);
 }
 
 startDevelopment().catch(reportFailure);
