@@ -189,6 +189,6 @@ CREATE INDEX "auth_sessions_by_user" ON "auth_sessions" USING btree ("user_id");
 CREATE INDEX "auth_tokens_by_session" ON "auth_tokens" USING btree ("auth_session_id");--> statement-breakpoint
 CREATE INDEX "staff_members_by_user" ON "staff_members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "check_ins_one_active" ON "check_ins" USING btree ("gym_id","student_id","session_date","slot_id") WHERE status = 'active';--> statement-breakpoint
-CREATE INDEX "check_ins_by_student" ON "check_ins" USING btree ("gym_id","student_id","created_at","status");--> statement-breakpoint
+CREATE INDEX "check_ins_by_student" ON "check_ins" USING btree ("gym_id","student_id","created_at","status","session_date");--> statement-breakpoint
 CREATE INDEX "check_ins_by_session" ON "check_ins" USING btree ("gym_id","session_date","slot_id","status");--> statement-breakpoint
 CREATE INDEX "rank_changes_by_student" ON "rank_changes" USING btree ("gym_id","student_id","at");

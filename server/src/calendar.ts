@@ -33,3 +33,17 @@ export function getWeekday(date: string): number {
 export function getWeekStart(date: string): string {
   return addDays(date, 1 - getWeekday(date));
 }
+
+/** The dates from `from` to `to`, inclusive, that fall on `weekday`. */
+export function listWeekdayDates(
+  weekday: number,
+  from: string,
+  to: string,
+): string[] {
+  const dates = [];
+  const firstDate = addDays(from, (weekday - getWeekday(from) + 7) % 7);
+  for (let date = firstDate; date <= to; date = addDays(date, 7)) {
+    dates.push(date);
+  }
+  return dates;
+}

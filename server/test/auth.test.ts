@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { deleteExpiredCredentials } from '../src/auth/auth-sessions.js';
-import { createApiClient } from './support/api-client.js';
+import { createApiClient } from './support/http-client.js';
 import { runQuery } from './support/test-database.js';
 import {
   createEmail,

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createApiClient } from './support/api-client.js';
+import { createApiClient } from './support/http-client.js';
 import { runQuery } from './support/test-database.js';
 import { createTestGym, PASSWORD, STAFF_PIN } from './support/test-gym.js';
 import { startTestServer } from './support/test-server.js';

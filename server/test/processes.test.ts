@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { createApiClient } from './support/api-client.js';
+import { createApiClient } from './support/http-client.js';
 import { spawnServer } from './support/child-processes.js';
 import { createTestDatabase, runQuery } from './support/test-database.js';
 import { createEmail, createTestGym, login } from './support/test-gym.js';

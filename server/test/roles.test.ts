@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createApiClient, type ApiClient } from './support/api-client.js';
+import { createApiClient, type ApiClient } from './support/http-client.js';
 import {
   operations,
   sendOperation,

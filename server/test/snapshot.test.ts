@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createTestGym, TODAY, type TestGym } from './support/test-gym.js';
 import { START_TIME, startTestServer } from './support/test-server.js';
@@ -86,6 +87,19 @@ describe('the snapshot', () => {
         checkIns: [{ id, studentId, deviceId, createdAt: START_TIME }],
       },
     ]);
+  });
+
+  it("keeps a student's last class date after an award", async () => {
+    const gym = await createTestGym(server);
+    const student = await gym.addStudent();
+    await gym.checkIn(student.id);
+    await gym.api
+      .post(`${gym.path}/students/${student.id}/awards`, {
+        id: randomUUID(),
+        kind: 'stripe',
+      })
+      .expect(201);
+    expect((await gym.getStudent(student.id))?.lastClassDate).toBe(TODAY);
   });
 
   it("gives a student's last class date from active check-ins only", async () => {

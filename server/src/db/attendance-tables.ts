@@ -86,6 +86,7 @@ export const checkIns = pgTable(
       table.studentId,
       table.createdAt,
       table.status,
+      table.sessionDate,
     ),
     index('check_ins_by_session').on(
       table.gymId,

@@ -1,6 +1,6 @@
 import { and, eq, lt, max } from 'drizzle-orm';
 import type { StaffCaller } from '../auth/access.js';
-import { addDays, countDays, getLocalDate, getWeekday } from '../calendar.js';
+import { addDays, getLocalDate, listWeekdayDates } from '../calendar.js';
 import { listCancellations } from '../cancellations/cancellation-queries.js';
 import type { Cancellation } from '../cancellations/cancellation-schemas.js';
 import { getOnlyRow, type Executor } from '../db/database.js';
@@ -23,16 +23,13 @@ function listScheduledSessions(
   timeZone: string,
   { from, to }: DateRange,
 ): CountedSession[] {
-  const dates = Array.from({ length: countDays(from, to) }, (_, index) =>
-    addDays(from, index),
-  );
   return slots.flatMap(slot => {
-    const firstDate = addDays(
+    const firstListedDate = addDays(
       getLocalDate(slot.createdAt, timeZone),
       -BACKFILL_DAY_COUNT,
     );
-    return dates
-      .filter(date => date >= firstDate && getWeekday(date) === slot.weekday)
+    return listWeekdayDates(slot.weekday, from, to)
+      .filter(date => date >= firstListedDate)
       .map(date => ({
         ...buildSession({ slotId: slot.id, date }, slot),
         checkInCount: 0,

@@ -9,10 +9,11 @@ export type StudentRow = typeof students.$inferSelect;
 const activeCheckInsSql = sql`check_ins
   where check_ins.gym_id = students.gym_id and check_ins.student_id = students.id and check_ins.status = 'active'`;
 
+const checkInsAfterAwardSql = sql`${activeCheckInsSql}
+  and check_ins.created_at > coalesce(students.last_award_at, '-infinity')`;
+
 /** The number of active check-ins since the last award, for the current row of `students`. */
-export const checkInsSinceAwardSql = sql<number>`(
-  select count(*)::int from ${activeCheckInsSql} and check_ins.created_at > coalesce(students.last_award_at, '-infinity')
-)`;
+export const checkInsSinceAwardSql = sql<number>`(select count(*)::int from ${checkInsAfterAwardSql})`;
 
 /** The name of the current row of `students`, or null when the student is deleted. */
 export const studentNameSql = sql<
@@ -30,12 +31,14 @@ async function selectStudents(
 ): Promise<Student[]> {
   const { rows } = await executor.execute<Student>(sql`
     select id, gym_id as "gymId", display_name as "displayName", belt_id as "beltId", stripes, active,
-      greatest(0, class_count_offset + ${checkInsSinceAwardSql}) as "classesSinceLastAward",
-      (select max(check_ins.session_date) from ${activeCheckInsSql}) as "lastClassDate",
+      greatest(0, class_count_offset + recent.check_in_count) as "classesSinceLastAward",
+      coalesce(recent.last_date, (select max(session_date) from ${activeCheckInsSql})) as "lastClassDate",
       ${formatTimestamp(students.lastAwardAt)} as "lastAwardAt",
       ${formatTimestamp(students.createdAt)} as "createdAt",
       ${formatTimestamp(students.updatedAt)} as "updatedAt"
-    from students
+    from students,
+      -- One index scan serves both figures for a student who has attended since the last award.
+      lateral (select count(*)::int as check_in_count, max(session_date) as last_date from ${checkInsAfterAwardSql}) recent
     where ${filter}
     order by id`);
   return rows;

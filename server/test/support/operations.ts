@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import type { ApiClient, Method } from './api-client.js';
+import type { ApiClient, Method } from './http-client.js';
 
 interface Schema {
   $ref?: string;

@@ -4,7 +4,7 @@ import type { Snapshot } from '../../src/gyms/gym-schemas.js';
 import type { ClassSlot } from '../../src/slots/slot-schemas.js';
 import { createOwner } from '../../src/staff/operator-accounts.js';
 import type { Student } from '../../src/students/student-schemas.js';
-import { createApiClient } from './api-client.js';
+import { createApiClient } from './http-client.js';
 import type { TestServer } from './test-server.js';
 
 export const PASSWORD = 'correct horse battery';
