@@ -66,7 +66,7 @@ export const LIGHT_PALETTE: Palette = {
   text: '#111315',
   textMuted: '#5A6068',
   textDisabled: '#BFC3C9',
-  accentMuted: '#9BDFAC',
+  accentMuted: '#8FDAA2',
   accentText: '#14753A',
   accentSurface: '#DFF5E5',
   warning: '#855400',

@@ -86,7 +86,7 @@ const useStyles = createStyleHook(colors => ({
   barTip: { width: 2 * BAR_HEIGHT, maxWidth: '100%', height: BAR_HEIGHT },
   newest: {
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.accentText,
     boxShadow: `0 0 14px ${applyOpacity(colors.accent, 0.55)}`,
     transformOrigin: 'left',
   },

@@ -2,6 +2,7 @@ import Award from 'lucide-react-native/icons/award';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Text, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { createStyleHook, useTheme } from '../../hooks/useTheme';
 import { SPACING } from '../../themes/metrics';
 import { FONTS } from '../../themes/typography';
@@ -13,6 +14,8 @@ import { getProgressHeadline, splitHeadline } from './progress-headline';
 
 /** The width of the segments, in ems of the headline. */
 const SEGMENTS_WIDTH_EM = 13.3;
+/** Fits either half of the promotion line, which is too long for a phone. */
+const BROKEN_HEADLINE_WIDTH_EM = 12;
 
 interface ProgressSummaryProps {
   progress: Progress;
@@ -56,6 +59,9 @@ export function ProgressSummary({
   const [before, emphasized, after] = splitHeadline(
     getProgressHeadline(t, progress),
   );
+  const { isTablet, isShort } = useLayout();
+  const breaksAfterDash =
+    progress.kind === 'promotion' && !isTablet && !isShort;
   const newestFill = entrance.interpolate({
     inputRange: [0, 0.5, 0.8, 1],
     outputRange: [0, 0, 0.85, 1],
@@ -66,7 +72,12 @@ export function ProgressSummary({
       <DisplayText
         variant="title"
         fontSize={sizes.headline}
-        style={styles.headline}
+        style={[
+          styles.headline,
+          breaksAfterDash && {
+            maxWidth: sizes.headline * BROKEN_HEADLINE_WIDTH_EM,
+          },
+        ]}
       >
         {before}
         <Text style={styles.emphasis}>{emphasized}</Text>

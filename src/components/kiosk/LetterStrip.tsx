@@ -9,7 +9,8 @@ import { FONTS } from '../../themes/typography';
 import { LETTER_STRIP_WIDTH } from '../../utils/grid-layout';
 import { INDEX_LETTERS, OTHER_INDEX_LETTER } from '../../utils/names';
 
-const LETTER_HEIGHT = 16;
+const LETTER_HEIGHT = 18;
+const MIN_LABEL_SPACING = 14;
 const BUBBLE_SIZE = 72;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -64,7 +65,7 @@ export const LetterStrip = memo(function LetterStrip({
     letter => letter !== OTHER_INDEX_LETTER || usedLetters.includes(letter),
   );
   const cellHeight = height / letters.length;
-  const labelInterval = Math.ceil(LETTER_HEIGHT / cellHeight);
+  const labelInterval = Math.ceil(MIN_LABEL_SPACING / cellHeight);
 
   function selectLetterAt({ y }: { y: number }): void {
     const index = clamp(Math.floor(y / cellHeight), 0, letters.length - 1);
