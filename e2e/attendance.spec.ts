@@ -11,7 +11,8 @@ import {
   test,
 } from './support';
 import { checkIn } from './support/kiosk-actions';
-import { getButton, pickValue } from './support/schedule-actions';
+import { getButton } from './support/access-actions';
+import { pickValue } from './support/schedule-actions';
 
 const THREE_NAMES = ['Aiko Tanaka', 'Ben Halloran', 'Chloe Park'];
 

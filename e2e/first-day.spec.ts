@@ -13,11 +13,8 @@ import {
   test,
 } from './support';
 import { checkIn, closeConfirmation } from './support/kiosk-actions';
-import {
-  fillGymDetails,
-  getButton,
-  pickValue,
-} from './support/schedule-actions';
+import { getButton } from './support/access-actions';
+import { fillGymDetails, pickValue } from './support/schedule-actions';
 import {
   chooseOption,
   getStudentRow,

@@ -10,11 +10,8 @@ import {
   test,
   TODAY,
 } from './support';
-import {
-  getButton,
-  getSlotButton,
-  pickValue,
-} from './support/schedule-actions';
+import { getButton } from './support/access-actions';
+import { getSlotButton, pickValue } from './support/schedule-actions';
 
 async function openSchedule(page: Page, gym: GymClient) {
   await signIn(page, gym.owner);

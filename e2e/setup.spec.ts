@@ -9,7 +9,8 @@ import {
   signIn,
   test,
 } from './support';
-import { fillGymDetails, getButton } from './support/schedule-actions';
+import { getButton } from './support/access-actions';
+import { fillGymDetails } from './support/schedule-actions';
 
 async function saveFirstSetup(page: Page) {
   await fillGymDetails(page, 'Harbour Dojo', '2468');

@@ -1,5 +1,5 @@
 import { checkIn } from '../support/kiosk-actions';
-import { getButton } from '../support/schedule-actions';
+import { getButton } from '../support/access-actions';
 import {
   expect,
   getStudentTile,

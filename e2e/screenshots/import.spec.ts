@@ -6,7 +6,8 @@ import {
   openAttendanceExport,
   openImportSheet,
 } from '../support/import-actions';
-import { getButton, pickValue } from '../support/schedule-actions';
+import { getButton } from '../support/access-actions';
+import { pickValue } from '../support/schedule-actions';
 import {
   expect,
   goOffline,

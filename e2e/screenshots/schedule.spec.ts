@@ -1,8 +1,5 @@
-import {
-  getButton,
-  getSlotButton,
-  pickValue,
-} from '../support/schedule-actions';
+import { getButton } from '../support/access-actions';
+import { getSlotButton, pickValue } from '../support/schedule-actions';
 import {
   expect,
   goOffline,

@@ -1,4 +1,5 @@
-import { fillGymDetails, getButton } from '../support/schedule-actions';
+import { getButton } from '../support/access-actions';
+import { fillGymDetails } from '../support/schedule-actions';
 import {
   expect,
   goOffline,

@@ -3,8 +3,11 @@ import type { GymClient } from '../../dev/server/gym-client';
 import type { DeviceList } from '../../src/types/api';
 import { enterPin } from './actions';
 
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
+export function getButton(
+  scope: Page | Locator,
+  name: string | RegExp,
+): Locator {
+  return scope.getByRole('button', { name, exact: true });
 }
 
 export function getHeading(page: Page, name: string | RegExp): Locator {

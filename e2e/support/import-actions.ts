@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { GymClient } from '../../dev/server/gym-client';
 import { openStaffTab, signIn } from './actions';
-import { getButton } from './schedule-actions';
+import { getButton } from './access-actions';
 
 /** The innermost open sheet or dialog. */
 export function getSheet(page: Page): Locator {

@@ -1,9 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
 
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
-
 /** A class on the week's board or list. */
 export function getSlotButton(
   page: Page,

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import escapeRegExp from 'lodash/escapeRegExp';
 import type { GymClient } from '../../dev/server/gym-client';
 import { openStaffTab, signIn } from './actions';
-import { getButton } from './schedule-actions';
+import { getButton } from './access-actions';
 
 export async function openStudents(page: Page, gym: GymClient) {
   await signIn(page, gym.owner);

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler, Platform, StatusBar } from 'react-native';
+import { StatusBar } from 'react-native';
 import { createTestAdapters } from '../../../test/adapters';
+import { installBackButton } from '../../../test/back-button';
 import { checkIn, isTicked, tapTile } from '../../../test/kiosk-actions';
 import {
   createGymServer,
@@ -108,28 +109,6 @@ describe('lock task mode', () => {
 });
 
 describe("Android's back button", () => {
-  /** The returned function calls the handlers newest first, as Android does, and tells whether one consumed the press. */
-  function installBackButton() {
-    type Handler = Parameters<typeof BackHandler.addEventListener>[1];
-    const handlers = new Set<Handler>();
-    jest.replaceProperty(Platform, 'OS', 'android');
-    jest
-      .spyOn(BackHandler, 'addEventListener')
-      .mockImplementation((_eventName, handler) => {
-        handlers.add(handler);
-        return { remove: () => handlers.delete(handler) };
-      });
-    return async function pressBack() {
-      const event = { type: 'hardwareBackPress', timeStamp: Date.now() };
-      let isConsumed = false;
-      act(() => {
-        isConsumed = [...handlers].reverse().some(handler => handler(event));
-      });
-      await advanceAppTime();
-      return isConsumed;
-    };
-  }
-
   it('does not leave Kiosk Home', async () => {
     const pressBack = installBackButton();
     await renderOnAndroid();

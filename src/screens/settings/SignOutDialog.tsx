@@ -51,7 +51,12 @@ export function SignOutDialog({ onClose }: { onClose(): void }): ReactElement {
     <Dialog
       icon={LogOut}
       tone="danger"
-      title={t('settings.signOut.title', { gymName })}
+      // A gym with no PIN has not been set up, so it has no name either.
+      title={
+        pinHash
+          ? t('settings.signOut.title', { gymName })
+          : t('settings.signOut.action')
+      }
       message={t('settings.signOut.message')}
       errorMessage={useFailureMessage(confirm.error)}
       confirmLabel={t('settings.signOut.action')}
