@@ -72,14 +72,12 @@ export function createOwner(
         .values({ name: UNCONFIGURED_GYM_NAME, createdAt: now })
         .returning(),
     );
-    await transaction
-      .insert(staffMembers)
-      .values({
-        gymId: gym.id,
-        userId,
-        role: 'owner',
-        displayName: owner.displayName,
-      });
+    await transaction.insert(staffMembers).values({
+      gymId: gym.id,
+      userId,
+      role: 'owner',
+      displayName: owner.displayName,
+    });
     return { userId, gymId: gym.id };
   });
 }

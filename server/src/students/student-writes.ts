@@ -77,12 +77,10 @@ export async function updateStudent(
   };
   if (rank.beltId !== student.beltId || rank.stripes !== student.stripes) {
     await assertValidRank(transaction, gymId, rank);
-    await transaction
-      .insert(rankChanges)
-      .values({
-        ...buildRankChange(caller, student, rank, now),
-        kind: 'correction',
-      });
+    await transaction.insert(rankChanges).values({
+      ...buildRankChange(caller, student, rank, now),
+      kind: 'correction',
+    });
   }
   const classCountOffset =
     classesSinceLastAward === undefined
