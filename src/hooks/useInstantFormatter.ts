@@ -13,7 +13,7 @@ export function useInstantFormatter(): FormatInstant {
   const { timeZone, today } = useScheduleState();
   return function formatInstant(instantMs, dateFormat) {
     const date = getGymDate(instantMs, timeZone);
-    return t('settings.dateTime', {
+    return t('common.dateTime', {
       date: dateFormat
         ? formatDate(date, dateFormat)
         : formatRelativeDate(date, today),

@@ -33,3 +33,40 @@ it.each([
 ])('writes the belt %s as %s', (name, expectedText) => {
   expect(formatters.formatBeltName(name)).toBe(expectedText);
 });
+
+describe.each([
+  {
+    languageTag: 'es',
+    expectedMonth: 'Enero de 2027',
+    expectedTime: '6:30 p.m.',
+    expectedRank: 'Cinturón Blanco · 2 grados',
+  },
+  {
+    languageTag: 'pt-BR',
+    expectedMonth: 'Janeiro de 2027',
+    expectedTime: '6:30 PM',
+    expectedRank: 'Faixa Branca · 2 graus',
+  },
+])(
+  'in $languageTag',
+  ({ languageTag, expectedMonth, expectedTime, expectedRank }) => {
+    const i18n = createI18n(languageTag);
+    const { formatDate, formatTime, formatRank } = createFormatters(
+      i18n.t,
+      languageTag,
+      false,
+    );
+
+    it('capitalizes only the first letter of a date', () => {
+      expect(formatDate('2027-01-11', 'monthYear')).toBe(expectedMonth);
+    });
+
+    it('writes a time on a 12-hour clock', () => {
+      expect(formatTime('18:30')).toBe(expectedTime);
+    });
+
+    it('writes the rank of a belt from a starting ladder', () => {
+      expect(formatRank(i18n.t('setup.beltNames.white'), 2)).toBe(expectedRank);
+    });
+  },
+);

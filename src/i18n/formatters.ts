@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import memoize from 'lodash/memoize';
+import upperFirst from 'lodash/upperFirst';
 import { addDays } from '../utils/gym-time';
 
 const DATE_FORMATS = {
@@ -29,7 +30,10 @@ const ANY_SUNDAY = '2023-12-31';
 /** Belt names that already say "belt", in any of the app's languages, or that are grades such as "8th Kyu". */
 const COMPLETE_BELT_NAME = /belt|cintur[oó]n|cinta|faixa|\d/i;
 
-/** Dates are `yyyy-MM-dd` and times are `HH:mm`, already in the gym's time zone. */
+/**
+ * Dates are `yyyy-MM-dd` and times are `HH:mm`, already in the gym's time zone.
+ * A formatted date or weekday starts with a capital letter in every language.
+ */
 export interface Formatters {
   languageTag: string;
   uses24HourClock: boolean;
@@ -76,7 +80,7 @@ export function createFormatters(
   }
 
   function formatDate(date: string, format: DateFormat): string {
-    return getDateFormatter(format).format(new Date(date));
+    return upperFirst(getDateFormatter(format).format(new Date(date)));
   }
 
   function formatRelativeDate(date: string, today: string): string {

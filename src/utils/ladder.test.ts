@@ -3,7 +3,7 @@ import {
   LADDER_PRESET_NAMES,
   type LadderPresetName,
 } from '../constants/ladder-presets';
-import setupTexts from '../i18n/locales/en/setup.json';
+import en from '../i18n/locales/en.json';
 import {
   convertToDraft,
   convertToSetupBelts,
@@ -14,7 +14,7 @@ import {
 import { computeProgress } from './progress';
 
 function buildLadder(presetName: LadderPresetName) {
-  return createPresetLadder(presetName, name => setupTexts.beltNames[name]);
+  return createPresetLadder(presetName, name => en.setup.beltNames[name]);
 }
 
 describe('createPresetLadder', () => {

@@ -90,7 +90,7 @@ export function GridPlaceholder({
           message={t('kiosk.noMatch.message')}
         >
           <PillButton
-            label={t('kiosk.noMatch.action')}
+            label={t('common.showEveryone')}
             variant="secondary"
             onPress={onClearQuery}
           />

@@ -53,11 +53,11 @@ export function ExportAttendanceSheet({
 
   return (
     <Sheet
-      title={t('imports.export.attendance.title')}
+      title={t('attendance.export')}
       errorMessage={errorMessage}
       footer={
         <PillButton
-          label={t('imports.export.confirm')}
+          label={t('common.export')}
           icon={Share}
           disabled={isReversed}
           isLoading={shareExport.isPending}

@@ -36,7 +36,7 @@ export function ExportStudentsDialog({
       title={t('imports.export.students.title')}
       message={t('imports.export.students.message', { count: studentCount })}
       errorMessage={errorMessage}
-      confirmLabel={t('imports.export.confirm')}
+      confirmLabel={t('common.export')}
       isPending={shareExport.isPending}
       onConfirm={shareExport.run}
       onClose={onClose}

@@ -44,7 +44,7 @@ function StepButtons({
         <PillButton
           isCompact
           variant="secondary"
-          label={t('imports.review.editNamesakes')}
+          label={t('imports.namesakes.title')}
           onPress={() => onOpenStep('namesakes')}
         />
       )}

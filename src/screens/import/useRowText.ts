@@ -32,9 +32,9 @@ export function useRowText(): RowText {
       case 'rank':
         return formatRank(beltsById[values.beltId]?.name ?? '', values.stripes);
       case 'classCount':
-        return t('imports.classCount', { count: values.classesSinceLastAward });
+        return t('common.classCount', { count: values.classesSinceLastAward });
       case 'active':
-        return t(values.active ? 'imports.active' : 'imports.inactive');
+        return t(values.active ? 'common.active' : 'imports.inactive');
     }
   }
 

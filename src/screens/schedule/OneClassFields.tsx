@@ -34,7 +34,7 @@ export function OneClassFields({
 
   return (
     <>
-      <DateTimeField {...date} label={t('schedule.cancel.date')} mode="date" />
+      <DateTimeField {...date} label={t('common.date')} mode="date" />
       <FieldFrame
         label={t('schedule.cancel.class')}
         error={fieldState.error?.message}
@@ -42,7 +42,7 @@ export function OneClassFields({
         <RowGroup>
           {daySlots.length === 0 && (
             <ListRow
-              title={t('schedule.cancel.noClassesOnDate')}
+              title={t('common.noClassesOnDay')}
               titleColor="textMuted"
             />
           )}
@@ -56,7 +56,7 @@ export function OneClassFields({
               trailing={
                 findCancellation(cancellations, slot.id, date.value) && (
                   <Badge
-                    label={t('schedule.cancel.alreadyCancelled')}
+                    label={t('common.classCancelled')}
                     tone="warning"
                     isSmall
                   />

@@ -24,7 +24,7 @@ export function WeekList({ days, onAdd, onEdit }: WeekProps): ReactElement {
             <View style={styles.spacer} />
             {day.entries.length === 0 && (
               <Typography variant="caption" color="textMuted">
-                {t('schedule.emptyDay')}
+                {t('common.noClasses')}
               </Typography>
             )}
             <IconButton

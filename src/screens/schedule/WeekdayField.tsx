@@ -30,7 +30,7 @@ export function WeekdayField({
     control: form.control,
     name: 'weekdays',
   });
-  const label = t(allowsSeveral ? 'schedule.slot.days' : 'schedule.slot.day');
+  const label = t(allowsSeveral ? 'schedule.slot.days' : 'common.day');
 
   function selectWeekday(weekday: number): void {
     field.onChange(

@@ -132,7 +132,7 @@ export function SettingsMenu({
             <RowGroup style={styles.group}>
               <ListRow
                 icon={Award}
-                title={t('settings.gymAndBelts')}
+                title={t('setup.editTitle')}
                 subtitle={account?.gymName}
                 hasChevron
                 onPress={() =>
@@ -141,7 +141,7 @@ export function SettingsMenu({
               />
               <ListRow
                 icon={KeyRound}
-                title={t('settings.staffPin')}
+                title={t('setup.pin.label')}
                 hasChevron
                 onPress={() => setModal('pin')}
               />

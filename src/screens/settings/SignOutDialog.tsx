@@ -70,7 +70,7 @@ export function SignOutDialog({ onClose }: { onClose(): void }): ReactElement {
       {pinHash !== null && (
         <TextField
           {...PASSWORD_FIELD_PROPS}
-          label={t('settings.staffPin')}
+          label={t('setup.pin.label')}
           inputMode="numeric"
           value={pin}
           error={isPinMissing ? t('access.pin.title') : pinCheck.errorMessage}

@@ -47,7 +47,7 @@ export function BeltSheet({
 
   return (
     <Sheet
-      title={t(isNew ? 'setup.belt.addTitle' : 'setup.belt.editTitle')}
+      title={t(isNew ? 'setup.ladder.add' : 'setup.belt.editTitle')}
       hasUnsavedChanges={formState.isDirty}
       banner={<BeltPreview control={control} />}
       footer={

@@ -45,11 +45,11 @@ export function BeltStripeFields({
   return (
     <>
       <FieldFrame
-        label={t('setup.belt.stripes')}
+        label={t('common.stripesLabel')}
         error={formState.errors.maxStripes?.message}
       >
         <ChipGroup
-          label={t('setup.belt.stripes')}
+          label={t('common.stripesLabel')}
           options={STRIPE_OPTIONS}
           value={maxStripes}
           onChange={changeMaxStripes}

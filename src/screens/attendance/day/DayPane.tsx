@@ -52,7 +52,7 @@ function SessionsPlaceholder({
     <EmptyState
       icon={CalendarOff}
       tone="neutral"
-      title={t('attendance.noClasses.title')}
+      title={t('common.noClassesOnDay')}
       message={t('attendance.noClasses.message')}
     >
       {previousClassDate && (

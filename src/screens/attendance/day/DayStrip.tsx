@@ -108,11 +108,7 @@ export function DayStrip({ day }: { day: AttendanceDayView }): ReactElement {
           onPress={() => day.selectDate(addDays(day.date, DAYS_PER_PAGE))}
         />
       </View>
-      <View
-        role="radiogroup"
-        aria-label={t('attendance.chooseDay')}
-        style={styles.days}
-      >
+      <View role="radiogroup" aria-label={t('common.day')} style={styles.days}>
         {day.page.dates.map(date => (
           <DayButton key={date} date={date} day={day} />
         ))}
@@ -130,7 +126,7 @@ export function DayStrip({ day }: { day: AttendanceDayView }): ReactElement {
         >
           <DateTimeField
             mode="date"
-            label={t('attendance.goToDate.label')}
+            label={t('common.date')}
             value={pickedDate}
             maximumDate={day.latestDate}
             onChange={setPickedDate}

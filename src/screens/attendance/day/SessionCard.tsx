@@ -45,7 +45,7 @@ export function SessionCard({
       );
     }
     if (session.cancelled && count === 0) {
-      return <Badge tone="warning" label={t('attendance.cancelled')} />;
+      return <Badge tone="warning" label={t('common.classCancelled')} />;
     }
     return (
       <Typography

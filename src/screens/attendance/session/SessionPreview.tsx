@@ -45,7 +45,7 @@ export function SessionPreview({
       <View style={styles.buttons}>
         {entries.length > MAX_PREVIEW_ROW_COUNT && (
           <PillButton
-            label={t('attendance.showAll')}
+            label={t('common.showEveryone')}
             variant="link"
             isCompact
             onPress={onShowAll}

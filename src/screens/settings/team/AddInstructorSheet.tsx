@@ -55,7 +55,7 @@ export function AddInstructorSheet({
     form,
     async addStaffRequest => {
       const member = await addStaffMember({ gymId, addStaffRequest }).unwrap();
-      showToast(t('settings.addInstructor.done', { name: member.displayName }));
+      showToast(t('common.personAdded', { name: member.displayName }));
       onClose();
     },
     {
@@ -88,7 +88,7 @@ export function AddInstructorSheet({
         control={form.control}
         name="displayName"
         icon={UserRound}
-        label={t('settings.addInstructor.name')}
+        label={t('common.name')}
         autoCapitalize="words"
       />
       <FormTextField

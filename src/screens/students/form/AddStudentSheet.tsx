@@ -44,7 +44,7 @@ export function AddStudentSheet({
       gymId,
       createStudentRequest: { id: studentId, ...fields },
     }).unwrap();
-    showToast(t('students.form.added', { name: fields.displayName }));
+    showToast(t('common.personAdded', { name: fields.displayName }));
     onAdded?.(studentId);
     if (addsAnotherRef.current) {
       form.reset({ ...BLANK_VALUES, beltId: fields.beltId });

@@ -54,7 +54,7 @@ export function StudentFormFields({
       <FormTextField
         control={control}
         name="displayName"
-        label={t('students.form.name')}
+        label={t('common.name')}
         icon={User}
         autoFocus={isNewStudent}
         autoCapitalize="words"
@@ -75,9 +75,9 @@ export function StudentFormFields({
         onChange={changeBelt}
       />
       {belt && belt.maxStripes > 0 && (
-        <FieldFrame label={t('students.form.stripes')}>
+        <FieldFrame label={t('common.stripesLabel')}>
           <ChipGroup
-            label={t('students.form.stripes')}
+            label={t('common.stripesLabel')}
             options={range(belt.maxStripes + 1).map(count => ({
               value: count,
               label: String(count),
@@ -104,7 +104,7 @@ export function StudentFormFields({
       />
       <RowGroup>
         <SwitchRow
-          title={t('students.form.active')}
+          title={t('common.active')}
           subtitle={t('students.form.activeHint')}
           value={active.value}
           onChange={active.onChange}

@@ -25,7 +25,7 @@ export function EmptyRoster({
         message={t('students.empty.roster.message')}
       >
         <PillButton
-          label={t('students.empty.roster.add')}
+          label={t('students.form.addTitle')}
           icon={Plus}
           onPress={onAdd}
         />

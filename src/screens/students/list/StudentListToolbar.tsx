@@ -48,7 +48,7 @@ export function StudentListToolbar({
             onPress={onImport}
           />
           <PillButton
-            label={t('students.list.export')}
+            label={t('common.export')}
             icon={Share}
             variant="link"
             isCompact

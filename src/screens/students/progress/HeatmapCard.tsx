@@ -36,7 +36,7 @@ export function HeatmapCard({ student, day }: HeatmapCardProps): ReactElement {
       joinDate,
     );
     return classCount === 0
-      ? t('students.heatmap.none')
+      ? t('common.noClasses')
       : t('students.heatmap.summary', {
           count: classCount,
           average: formatNumber(classesPerWeek),

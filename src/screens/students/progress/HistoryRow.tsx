@@ -57,7 +57,7 @@ export function HistoryRow({
       subtitle:
         checkIn.source === 'manual'
           ? t('students.history.manualCheckIn', { date })
-          : t('students.history.dateTime', { date, time }),
+          : t('common.dateTime', { date, time }),
     };
   }
 

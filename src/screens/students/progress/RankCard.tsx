@@ -72,7 +72,7 @@ export function RankCard({
                 classCount: goal.classCount,
                 requiredCount: goal.requiredCount,
               })
-            : t('students.progress.classes', { count: progress.classCount })
+            : t('common.classCount', { count: progress.classCount })
         }
       />
       {goal && (
