@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../themes/metrics';
 import { STATUS_COLORS, type StatusTone } from '../../themes/palettes';
@@ -26,6 +27,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = STATUS_COLORS[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon size={18} color={colors[foreground]} />

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { SPACING } from '../../themes/metrics';
 import { Typography } from '../text/Typography';
@@ -42,6 +43,7 @@ export function FieldFrame({
 
 export function FieldErrorText({ message }: { message: string }): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(message);
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>
       <View style={styles.errorIcon}>

@@ -1,11 +1,12 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PillButton } from '../../components/buttons/PillButton';
 import { IconCircle } from '../../components/feedback/IconCircle';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Typography } from '../../components/text/Typography';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useActivityReporter } from '../../hooks/useIdleTimeout';
 import { useLayout } from '../../hooks/useLayout';
 import { usePinCheck } from '../../hooks/usePinCheck';
@@ -39,13 +40,7 @@ export function PinPad({
   const hasError = errorMessage !== undefined;
   const isLarge = height >= MIN_HEIGHT_FOR_LARGE_KEYS;
 
-  // Announced once, because a live region would read out every second of a lockout.
-  const announceError = useEffectEvent(() => {
-    if (errorMessage) {
-      AccessibilityInfo.announceForAccessibility(errorMessage);
-    }
-  });
-  useEffect(() => announceError(), [hasError]);
+  useAnnouncement(errorMessage);
 
   async function changeDigits(nextDigits: string): Promise<void> {
     if (isChecking) {
