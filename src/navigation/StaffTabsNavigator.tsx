@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { SplitLayoutProvider } from '../components/providers/SplitLayoutProvider';
 import { useLayout } from '../hooks/useLayout';
 import { useStoreSelector } from '../redux/hooks';
 import { selectSlots } from '../redux/selectors';
@@ -28,20 +29,22 @@ export function StaffTabsNavigator(): ReactElement {
   const { isTablet } = useLayout();
   const hasSchedule = useStoreSelector(state => selectSlots(state).length > 0);
   return (
-    <Tabs.Navigator
-      initialRouteName={hasSchedule ? 'AttendanceTab' : 'ScheduleTab'}
-      backBehavior="history"
-      detachInactiveScreens
-      tabBar={isTablet ? renderRail : renderBottomBar}
-      screenOptions={{
-        headerShown: false,
-        tabBarPosition: isTablet ? 'left' : 'bottom',
-      }}
-    >
-      <Tabs.Screen name="AttendanceTab" component={AttendanceTab} />
-      <Tabs.Screen name="StudentsTab" component={StudentsTab} />
-      <Tabs.Screen name="ScheduleTab" component={ScheduleTab} />
-      <Tabs.Screen name="SettingsTab" component={SettingsTab} />
-    </Tabs.Navigator>
+    <SplitLayoutProvider>
+      <Tabs.Navigator
+        initialRouteName={hasSchedule ? 'AttendanceTab' : 'ScheduleTab'}
+        backBehavior="history"
+        detachInactiveScreens
+        tabBar={isTablet ? renderRail : renderBottomBar}
+        screenOptions={{
+          headerShown: false,
+          tabBarPosition: isTablet ? 'left' : 'bottom',
+        }}
+      >
+        <Tabs.Screen name="AttendanceTab" component={AttendanceTab} />
+        <Tabs.Screen name="StudentsTab" component={StudentsTab} />
+        <Tabs.Screen name="ScheduleTab" component={ScheduleTab} />
+        <Tabs.Screen name="SettingsTab" component={SettingsTab} />
+      </Tabs.Navigator>
+    </SplitLayoutProvider>
   );
 }

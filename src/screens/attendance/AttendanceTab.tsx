@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { SplitPane } from '../../components/layout/SplitPane';
-import { useLayout } from '../../hooks/useLayout';
+import { useIsSplitLayout } from '../../hooks/useSplitLayout';
 import type { Session } from '../../types/api';
 import { DayPane } from './day/DayPane';
 import { useAttendanceDay } from './day/useAttendanceDay';
@@ -93,8 +93,8 @@ function AttendanceSplitScreen(): ReactElement {
 }
 
 export function AttendanceTab(): ReactElement {
-  const { isTablet } = useLayout();
-  if (isTablet) {
+  const isSplit = useIsSplitLayout();
+  if (isSplit) {
     return <AttendanceSplitScreen />;
   }
   return (

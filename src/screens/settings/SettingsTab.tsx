@@ -5,7 +5,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { SplitPane } from '../../components/layout/SplitPane';
-import { useLayout } from '../../hooks/useLayout';
+import { useIsSplitLayout } from '../../hooks/useSplitLayout';
 import { useStoreSelector } from '../../redux/hooks';
 import { selectAccount } from '../../redux/selectors';
 import { SettingsMenu } from './SettingsMenu';
@@ -65,9 +65,9 @@ function SplitScreen(): ReactElement {
 }
 
 export function SettingsTab(): ReactElement {
-  const { isTablet } = useLayout();
+  const isSplit = useIsSplitLayout();
   const role = useStoreSelector(state => selectAccount(state)?.role);
-  if (isTablet) {
+  if (isSplit) {
     // The key closes an owner's section when an instructor signs the device in again.
     return <SplitScreen key={role} />;
   }

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { SplitPane } from '../../components/layout/SplitPane';
-import { useLayout } from '../../hooks/useLayout';
+import { useIsSplitLayout } from '../../hooks/useSplitLayout';
 import { useStoreSelector } from '../../redux/hooks';
 import { selectActiveRoster } from '../../redux/selectors';
 import { StudentListPane } from './list/StudentListPane';
@@ -97,8 +97,8 @@ function StudentsSplitScreen(): ReactElement {
 }
 
 export function StudentsTab(): ReactElement {
-  const { isTablet } = useLayout();
-  if (isTablet) {
+  const isSplit = useIsSplitLayout();
+  if (isSplit) {
     return <StudentsSplitScreen />;
   }
   return (
