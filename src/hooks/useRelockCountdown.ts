@@ -13,8 +13,12 @@ const CHECK_INTERVAL_MS = 1000;
 /** The seconds until the staff area locks, or null until the notice is due. */
 export const RelockCountdownContext = createContext<number | null>(null);
 
+/** True while a file picker or a share sheet is open. */
+export const SystemDialogContext = createContext(false);
+
 export interface RelockCountdown {
   secondsLeft: number | null;
+  isSystemDialogOpen: boolean;
   reportActivity(): void;
   /** Applies the longer timeout until `systemDialog` settles. */
   waitForSystemDialog<Result>(systemDialog: Promise<Result>): Promise<Result>;
@@ -29,6 +33,7 @@ export function useRelockCountdown(isEnabled: boolean): RelockCountdown {
   const { appLifecycle } = useAdapters();
   const idlePeriodRef = useRef<{ startMs: number; timeoutMs: number }>(null);
   const [secondsLeft, setSecondsLeft] = useState<number | null>(null);
+  const [isSystemDialogOpen, setIsSystemDialogOpen] = useState(false);
 
   /** Returns true while the staff area stays unlocked. */
   const checkIdlePeriod = useCallback((): boolean => {
@@ -75,12 +80,14 @@ export function useRelockCountdown(isEnabled: boolean): RelockCountdown {
     };
   }, [isEnabled, appLifecycle, checkIdlePeriod]);
 
-  const reportActivity = useCallback(
-    () => restartIdlePeriod(STAFF_IDLE_TIMEOUT_MS),
-    [restartIdlePeriod],
-  );
+  const reportActivity = useCallback(() => {
+    // The app receives a touch only when no system dialog covers it.
+    setIsSystemDialogOpen(false);
+    restartIdlePeriod(STAFF_IDLE_TIMEOUT_MS);
+  }, [restartIdlePeriod]);
   const waitForSystemDialog = useCallback(
     <Result>(systemDialog: Promise<Result>): Promise<Result> => {
+      setIsSystemDialogOpen(true);
       restartIdlePeriod(SYSTEM_DIALOG_IDLE_TIMEOUT_MS);
       return systemDialog.finally(reportActivity);
     },
@@ -89,6 +96,7 @@ export function useRelockCountdown(isEnabled: boolean): RelockCountdown {
 
   return {
     secondsLeft: isEnabled ? secondsLeft : null,
+    isSystemDialogOpen,
     reportActivity,
     waitForSystemDialog,
   };

@@ -1,24 +1,20 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   StyleSheet,
   View,
-  type ModalProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useSplitLayoutLock } from '../../hooks/useSplitLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { SPACING } from '../../themes/metrics';
 import { RelockNotice } from '../feedback/RelockNotice';
 import { ToastHost } from '../feedback/ToastHost';
 import { ActivityView } from '../layout/ActivityView';
-
-const ORIENTATIONS: ModalProps['supportedOrientations'] = [
-  'portrait',
-  'portrait-upside-down',
-  'landscape',
-];
+import { IosModal } from './IosModal';
 
 interface ModalFrameProps {
   label: string;
@@ -28,7 +24,7 @@ interface ModalFrameProps {
   children: ReactNode;
 }
 
-/** Open while mounted. iOS shows a second modal only when it is rendered inside the first. */
+/** Open while mounted. */
 export function ModalFrame({
   label,
   isFullScreen = false,
@@ -38,23 +34,19 @@ export function ModalFrame({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const animationType = isFullScreen ? 'slide' : 'fade';
+  // When this changes, Android recreates the window above any modal that is open over it.
+  const [animationType] = useState<'slide' | 'fade'>(
+    isFullScreen ? 'slide' : 'fade',
+  );
+  useSplitLayoutLock();
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingRight: insets.right,
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
   };
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      animationType={isMotionReduced ? 'none' : animationType}
-      supportedOrientations={ORIENTATIONS}
-      onRequestClose={onRequestClose}
-    >
+  const content = (
+    <>
       <ToastHost />
       <KeyboardAvoidingView
         behavior="padding"
@@ -72,6 +64,22 @@ export function ModalFrame({
           <RelockNotice />
         </ActivityView>
       </KeyboardAvoidingView>
+    </>
+  );
+
+  if (Platform.OS === 'ios') {
+    return <IosModal onRequestClose={onRequestClose}>{content}</IosModal>;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      animationType={isMotionReduced ? 'none' : animationType}
+      onRequestClose={onRequestClose}
+    >
+      {content}
     </Modal>
   );
 }

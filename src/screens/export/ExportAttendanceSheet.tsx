@@ -45,7 +45,6 @@ export function ExportAttendanceSheet({
   const [exportAttendance] = useExportAttendanceMutation();
   const shareExport = useAsyncAction(async () => {
     const bytes = await exportAttendance({ gymId, from, to }).unwrap();
-    // iOS presents the share sheet from this sheet, so this sheet closes after it.
     await fileSharer.shareCsv(`attendance-${from}-to-${to}.csv`, bytes);
     onClose();
   });

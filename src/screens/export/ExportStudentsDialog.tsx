@@ -24,7 +24,6 @@ export function ExportStudentsDialog({
   const [exportStudents] = useExportStudentsMutation();
   const shareExport = useAsyncAction(async () => {
     const bytes = await exportStudents({ gymId }).unwrap();
-    // iOS presents the share sheet from this dialog, so the dialog closes after it.
     await fileSharer.shareCsv(`students-${today}.csv`, bytes);
     onClose();
   });

@@ -1,13 +1,15 @@
-import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Adapters } from '../../adapters/types';
 import { RelockNotice } from '../../components/feedback/RelockNotice';
 import { ActivityView } from '../../components/layout/ActivityView';
 import { AdaptersContext, useAdapters } from '../../hooks/useAdapters';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ActivityContext } from '../../hooks/useIdleTimeout';
 import {
   RelockCountdownContext,
+  SystemDialogContext,
   useRelockCountdown,
 } from '../../hooks/useRelockCountdown';
 import { useStoreSelector } from '../../redux/hooks';
@@ -28,17 +30,15 @@ export function IdleRelock({
   const isEnabled = useStoreSelector(
     state => selectIsStaffUnlocked(state) && !selectIsFirstSetup(state),
   );
-  const { secondsLeft, reportActivity, waitForSystemDialog } =
-    useRelockCountdown(isEnabled);
-  const isNoticeShown = secondsLeft !== null;
-
-  useEffect(() => {
-    if (isNoticeShown) {
-      AccessibilityInfo.announceForAccessibility(
-        t('access.relock.announcement'),
-      );
-    }
-  }, [isNoticeShown, t]);
+  const {
+    secondsLeft,
+    isSystemDialogOpen,
+    reportActivity,
+    waitForSystemDialog,
+  } = useRelockCountdown(isEnabled);
+  useAnnouncement(
+    secondsLeft === null ? undefined : t('access.relock.announcement'),
+  );
 
   // Wrapping the adapters gives every file picker and share sheet the longer timeout.
   const wrappedAdapters = useMemo(
@@ -60,10 +60,12 @@ export function IdleRelock({
     <AdaptersContext value={wrappedAdapters}>
       <ActivityContext value={reportActivity}>
         <RelockCountdownContext value={secondsLeft}>
-          <ActivityView style={styles.fill}>
-            {children}
-            <RelockNotice />
-          </ActivityView>
+          <SystemDialogContext value={isSystemDialogOpen}>
+            <ActivityView style={styles.fill}>
+              {children}
+              <RelockNotice />
+            </ActivityView>
+          </SystemDialogContext>
         </RelockCountdownContext>
       </ActivityContext>
     </AdaptersContext>

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
 import { createGymServer, installFakeClock } from '../../../test/kiosk-fixture';
 import { advanceAppTime, renderApp } from '../../../test/render-app';
 import {
@@ -49,7 +48,7 @@ it('shows the notice inside an open sheet', async () => {
   await advanceAppTime(105_000);
 
   expect(
-    within(screen.UNSAFE_getByType(Modal)).getByText(
+    within(screen.getByTestId('ios-modal')).getByText(
       'Back to the kiosk in 15 seconds',
     ),
   ).toBeOnTheScreen();
