@@ -83,7 +83,12 @@ export function KioskHomeScreen(): ReactElement {
   return (
     <ActivityContext value={reportActivity}>
       <ActivityView style={styles.fill}>
-        <View aria-hidden={flow.result !== null} style={styles.fill}>
+        <View
+          // Otherwise each change of `aria-hidden` unflattens this view, which reattaches the whole grid.
+          collapsable={false}
+          aria-hidden={flow.result !== null}
+          style={styles.fill}
+        >
           <ScreenFrame>
             <View style={[styles.fill, hasSideHeader && styles.row]}>
               <KioskHeader
