@@ -65,7 +65,9 @@ export function StaffTabButtons({
               color={color}
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-              style={!isLabelBesideIcon && styles.stackedLabel}
+              style={
+                isLabelBesideIcon ? styles.inlineLabel : styles.stackedLabel
+              }
             >
               {t(labelKey)}
             </Typography>
@@ -89,5 +91,6 @@ const useStyles = createStyleHook(colors => ({
   railTab: { minHeight: 50, borderRadius: 14 },
   bottomTab: { flex: 1, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
   selectedRailTab: { backgroundColor: colors.accentSurface },
+  inlineLabel: { flexShrink: 1 },
   stackedLabel: { fontSize: 11, lineHeight: 16 },
 }));

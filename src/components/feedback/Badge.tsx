@@ -36,7 +36,7 @@ export function Badge({
         color={foreground}
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-        style={isSmall && styles.smallLabel}
+        style={[styles.label, isSmall && styles.smallLabel]}
       >
         {label}
       </Typography>
@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: 2,
   },
+  label: { flexShrink: 1 },
   smallLabel: { fontSize: 12 },
 });

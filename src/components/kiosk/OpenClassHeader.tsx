@@ -53,6 +53,7 @@ export function OpenClassHeader({
           <View style={styles.statusDot} />
           <Typography
             variant="overline"
+            style={styles.statusText}
             color="accentText"
             maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
           >
@@ -116,6 +117,7 @@ const useStyles = createStyleHook(colors => ({
     gap: SPACING.sm,
     marginBottom: SPACING.xs,
   },
+  statusText: { flexShrink: 1 },
   statusDot: {
     width: 9,
     height: 9,

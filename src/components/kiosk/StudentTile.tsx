@@ -21,6 +21,8 @@ const MIN_FIRST_NAME_FONT_SIZE = 14;
 const REMAINDER_FONT_SIZE = 16;
 const MIN_REMAINDER_FONT_SIZE = 12;
 const MAX_LINE_COUNT = 4;
+/** Noto Sans from the descent to the top of É. iOS clips the top of a shorter line. */
+const LINE_HEIGHT_RATIO = 1.235;
 
 interface StudentTileProps {
   student: Student;
@@ -33,7 +35,7 @@ interface StudentTileProps {
 }
 
 function getFitStyle({ fontSize }: TextFit): TextStyle {
-  return { fontSize, lineHeight: Math.round(fontSize * 1.2) };
+  return { fontSize, lineHeight: Math.ceil(fontSize * LINE_HEIGHT_RATIO) };
 }
 
 /** Reads its own tick from the store, so that a check-in re-renders this tile alone. */
