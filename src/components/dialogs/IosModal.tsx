@@ -11,6 +11,7 @@ import { useAnimationProgress } from '../../hooks/useAnimationProgress';
 import { SystemDialogContext } from '../../hooks/useRelockCountdown';
 
 declare module 'react-native' {
+  // eslint-disable-next-line @typescript-eslint/no-shadow -- merges with the imported class
   namespace ScrollView {
     /** Public in React Native's Flow types, and missing from its TypeScript types. */
     const Context: Context<null>;
