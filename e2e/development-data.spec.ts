@@ -5,8 +5,8 @@ import {
   type ServerProcess,
 } from '../dev/server/start-server';
 import { addTestLogins, describeTestLogins } from '../dev/test-logins';
+import { MINUTE_MS } from '../src/constants/time';
 import { getScheduleState } from '../src/utils/class-windows';
-import { MINUTE_MS } from '../src/utils/gym-time';
 import { expect, GYM_TIME_ZONE, test, TODAY } from './support';
 
 const MINUTES_PER_WEEK = 7 * 24 * 60;

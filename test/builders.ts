@@ -5,6 +5,7 @@ import type {
   Gym,
   Student,
 } from '../src/types/api';
+import { getDurationMin } from '../src/utils/slot-times';
 
 export const TEST_GYM_ID = '00000000-0000-4000-8000-a00000000001';
 /** The belt that `buildStudent` assigns, and the id of `buildBelt({ id: TEST_BELT_ID })`. */
@@ -15,7 +16,6 @@ export const TEST_NOW_MS = Date.parse('2027-01-11T17:50:00-05:00');
 export const TEST_DATE = '2027-01-11';
 
 const CREATED_AT = '2026-09-01T12:00:00.000Z';
-const MINUTES_PER_DAY = 24 * 60;
 
 let idCount = 0;
 
@@ -70,16 +70,9 @@ export function buildStudent(overrides: Partial<Student> = {}): Student {
   };
 }
 
-function toMinuteOfDay(time: string) {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-}
-
 /** Monday 18:00–19:00. The window closes at `endTime` unless `closeAfterStartMin` is given. */
 export function buildSlot(overrides: Partial<ClassSlot> = {}): ClassSlot {
   const { startTime = '18:00', endTime = '19:00' } = overrides;
-  const durationMin =
-    (toMinuteOfDay(endTime) - toMinuteOfDay(startTime) + MINUTES_PER_DAY) %
-    MINUTES_PER_DAY;
   return {
     id: createTestId(),
     gymId: TEST_GYM_ID,
@@ -88,7 +81,7 @@ export function buildSlot(overrides: Partial<ClassSlot> = {}): ClassSlot {
     startTime,
     endTime,
     openBeforeMin: 15,
-    closeAfterStartMin: durationMin,
+    closeAfterStartMin: getDurationMin({ startTime, endTime }),
     ...overrides,
   };
 }

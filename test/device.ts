@@ -1,5 +1,5 @@
 import type { Adapters } from '../src/adapters/types';
-import { selectGym, signIn } from '../src/redux/actions';
+import { signIn, signInToGym } from '../src/redux/actions';
 import { createRuntime } from '../src/redux/store';
 import { TEST_GYM_ID } from './builders';
 import { TEST_CREDENTIALS } from './server';
@@ -37,7 +37,7 @@ export async function signInDevice(
   { credentials = TEST_CREDENTIALS, gymId = TEST_GYM_ID }: SignInOptions = {},
 ) {
   await device.dispatch(signIn(credentials));
-  await device.dispatch(selectGym(gymId));
+  await device.dispatch(signInToGym(gymId));
 }
 
 /** Leaves a session and a cached snapshot in `adapters`, as on a device that was signed in earlier. */

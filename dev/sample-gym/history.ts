@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
+import { MINUTE_MS } from '../../src/constants/time';
 import type { Belt, ClassSlot } from '../../src/types/api';
 import {
   addDays,
   getGymDate,
   getGymInstantMs,
   getWeekday,
-  MINUTE_MS,
 } from '../../src/utils/gym-time';
 import { computeProgress } from '../../src/utils/progress';
 import {

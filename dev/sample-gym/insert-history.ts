@@ -1,12 +1,11 @@
 // The API dates awards and students at the current time, so the past is written with SQL.
 import { randomUUID } from 'node:crypto';
 import uniq from 'lodash/uniq';
+import { DAY_MS } from '../../src/constants/time';
 import { API_SESSION_DEVICE } from '../server/api-session';
 import { insertRows } from '../server/database';
 import type { Owner } from '../server/messages';
 import type { PastSession, StudentHistory } from './history';
-
-const DAY_MS = 86_400_000;
 
 function buildStudentRow(student: StudentHistory, nowMs: number): object {
   const createdAt = new Date(nowMs - student.profile.joinedDaysAgo * DAY_MS);

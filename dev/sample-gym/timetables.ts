@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
+import { WEEKDAYS } from '../../src/constants/time';
 import type { CreateSlotRequest } from '../../src/types/api';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const DAY_START_TIME = '06:30';
 const DAY_END_TIME = '21:00';
 

@@ -1,8 +1,5 @@
 import { API_LIMITS } from './api-limits.generated';
-
-const SECOND_MS = 1000;
-const MINUTE_MS = 60 * SECOND_MS;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+import { DAY_MS, MINUTE_MS, SECOND_MS } from './time';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 /** For requests that upload or download a file. */

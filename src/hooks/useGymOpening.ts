@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
-import { selectGym, unlockStaffArea } from '../redux/actions';
+import { signInToGym, unlockStaffArea } from '../redux/actions';
 import { useStoreDispatch, useStoreSelector } from '../redux/hooks';
 import {
   selectHasSnapshot,
@@ -37,7 +37,7 @@ export function useGymOpening(): GymOpening {
   async function openGym(gymId: string): Promise<void> {
     setPhase('loading');
     try {
-      await dispatch(selectGym(gymId));
+      await dispatch(signInToGym(gymId));
     } catch (error) {
       setPhase('idle');
       throw error;

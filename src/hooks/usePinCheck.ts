@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_PIN_FAILURE_COUNT } from '../constants/staff-lock';
+import { SECOND_MS } from '../constants/time';
 import { loadPinAttempts } from '../services/lock/pin-attempt-store';
 import { attemptPin, readRemainingLockoutMs } from '../services/lock/pin-check';
 import { reportError } from '../services/report-error';
@@ -19,7 +20,7 @@ export interface PinCheck {
 }
 
 function formatCountdown(durationMs: number): string {
-  const seconds = Math.ceil(durationMs / 1000);
+  const seconds = Math.ceil(durationMs / SECOND_MS);
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 

@@ -12,13 +12,13 @@ import {
   startKiosk,
   type Kiosk,
 } from '../../test/kiosk-fixture';
+import { MINUTE_MS } from '../constants/time';
 import { getScheduleState } from '../utils/class-windows';
 import {
   getGymDate,
   getGymInstantMs,
   getGymTime,
   getWeekday,
-  MINUTE_MS,
 } from '../utils/gym-time';
 import { selectOperations } from './selectors';
 

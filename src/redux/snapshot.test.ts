@@ -10,6 +10,7 @@ import {
   startKiosk,
   type Kiosk,
 } from '../../test/kiosk-fixture';
+import { DAY_MS } from '../constants/time';
 import { lockStaffArea, requestSync, unlockStaffArea } from './actions';
 import {
   selectAccount,
@@ -20,8 +21,6 @@ import {
 } from './selectors';
 
 installFakeClock();
-
-const DAY_MS = 86_400_000;
 
 async function countSnapshotRequests(kiosk: Kiosk, durationMs: number) {
   kiosk.server.requests.length = 0;

@@ -21,7 +21,7 @@ export interface RuntimeContext {
   authorizedClient: AuthorizedClient;
   tokenStore: TokenStore;
   syncLoop: SyncLoop;
-  /** The login between `signIn` and `selectGym`. It holds tokens, so it stays out of the store. */
+  /** The login between `signIn` and `signInToGym`. It holds tokens, so it stays out of the store. */
   pendingLogin: LoginReply | null;
   /** Writes the persisted slices now. */
   flushPersistedState(): Promise<unknown>;

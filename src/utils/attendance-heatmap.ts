@@ -1,10 +1,10 @@
 import chunk from 'lodash/chunk';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
+import { DAYS_PER_WEEK } from '../constants/time';
 import type { AttendanceDayCount, StudentAttendance } from '../types/api';
 import { addDays, getDayDifference } from './gym-time';
 
-const DAYS_PER_WEEK = 7;
 /** A month's label is about three columns wide. */
 const MONTH_LABEL_WEEK_COUNT = 3;
 

@@ -1,9 +1,9 @@
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+import { DAYS_PER_WEEK } from '../constants/time';
 import type { Cancellation, ClassSlot } from '../types/api';
 import { findCancellation, getNextWeekdayDate } from './class-windows';
 import { addDays, getDayDifference } from './gym-time';
-import { WEEKDAYS } from './slot-times';
 
 /** The number of class occurrences from `startDate` to `endDate`, inclusive. */
 export function countClassesInRange(
@@ -14,7 +14,7 @@ export function countClassesInRange(
   return sumBy(slots, slot => {
     const firstDate = getNextWeekdayDate(startDate, slot.weekday);
     const dayCount = getDayDifference(firstDate, endDate);
-    return dayCount < 0 ? 0 : Math.floor(dayCount / WEEKDAYS.length) + 1;
+    return dayCount < 0 ? 0 : Math.floor(dayCount / DAYS_PER_WEEK) + 1;
   });
 }
 

@@ -178,25 +178,30 @@ describe('the next class', () => {
     expect(getStateAt('2027-01-11T12:00:00-05:00', { slots: [] })).toEqual({
       openClasses: [],
       nextClass: null,
-      nextBoundaryMs: null,
     });
   });
 });
 
-describe('the next boundary', () => {
+describe('back-to-back classes', () => {
   it.each([
-    ['12:00', '17:45'],
-    ['17:45', '18:45'],
-    ['18:45', '19:00'],
-    ['19:00', '20:00'],
-  ])('of back-to-back classes at %s is %s', (time, expectedTime) => {
+    ['17:44:59', []],
+    ['17:45:00', ['18:00']],
+    ['18:44:59', ['18:00']],
+    ['18:45:00', ['18:00', '19:00']],
+    ['18:59:59', ['18:00', '19:00']],
+    ['19:00:00', ['19:00']],
+    ['19:59:59', ['19:00']],
+    ['20:00:00', []],
+  ])('that are open at %s start at %j', (time, expectedStartTimes) => {
     const slots = [
       MONDAY_SLOT,
       buildSlot({ startTime: '19:00', endTime: '20:00' }),
     ];
 
-    expect(
-      getStateAt(`2027-01-11T${time}:00-05:00`, { slots }).nextBoundaryMs,
-    ).toBe(Date.parse(`2027-01-11T${expectedTime}:00-05:00`));
+    const { openClasses } = getStateAt(`2027-01-11T${time}-05:00`, { slots });
+
+    expect(openClasses.map(({ startTime }) => startTime)).toEqual(
+      expectedStartTimes,
+    );
   });
 });

@@ -1,15 +1,9 @@
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
+import { DAYS_PER_WEEK, MINUTE_MS } from '../constants/time';
 import type { Cancellation, ClassSlot } from '../types/api';
-import {
-  addDays,
-  getGymDate,
-  getGymInstantMs,
-  getWeekday,
-  MINUTE_MS,
-} from './gym-time';
+import { addDays, getGymDate, getGymInstantMs, getWeekday } from './gym-time';
 
-const DAYS_PER_WEEK = 7;
 /** A slot that is cancelled beyond this many days has no next occurrence. */
 const MAX_LOOKAHEAD_DAYS = 5 * 366;
 
@@ -30,8 +24,6 @@ export interface ScheduleState {
   openClasses: ClassOccurrence[];
   /** The earliest class whose window has not opened yet. */
   nextClass: ClassOccurrence | null;
-  /** The next instant at which a window opens or closes. It may be months away. */
-  nextBoundaryMs: number | null;
 }
 
 export interface ScheduleInput {
@@ -137,14 +129,9 @@ export function getScheduleState(input: ScheduleInput): ScheduleState {
     }
   }
 
-  const boundariesMs = [
-    ...openClasses.map(occurrence => occurrence.closesAtMs),
-    ...upcomingClasses.map(occurrence => occurrence.opensAtMs),
-  ];
   return {
     openClasses: sortBy(openClasses, occurrence => occurrence.startsAtMs),
     nextClass:
       minBy(upcomingClasses, occurrence => occurrence.startsAtMs) ?? null,
-    nextBoundaryMs: boundariesMs.length > 0 ? Math.min(...boundariesMs) : null,
   };
 }

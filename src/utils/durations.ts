@@ -1,10 +1,12 @@
+import { DAYS_PER_WEEK } from '../constants/time';
+
 const DAYS_PER_YEAR = 365;
 
 /** A unit is used once two of it have passed. */
 const UNITS = [
   { unit: 'years', dayCount: DAYS_PER_YEAR },
   { unit: 'months', dayCount: DAYS_PER_YEAR / 12 },
-  { unit: 'weeks', dayCount: 7 },
+  { unit: 'weeks', dayCount: DAYS_PER_WEEK },
 ] as const;
 
 export interface Duration {

@@ -1,9 +1,9 @@
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
+import { DAY_MS, MINUTE_MS } from '../constants/time';
+
+export { MINUTE_MS };
 
 // Dates are `yyyy-MM-dd` and times are `HH:mm`, both in the gym's time zone.
-
-export const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 function getZone(timeZone: string): moment.MomentZone {
   const zone = moment.tz.zone(timeZone);
@@ -13,17 +13,17 @@ function getZone(timeZone: string): moment.MomentZone {
   return zone;
 }
 
-function toLocalIsoString(instantMs: number, timeZone: string): string {
+function formatLocalIsoString(instantMs: number, timeZone: string): string {
   const offsetMs = getZone(timeZone).utcOffset(instantMs) * MINUTE_MS;
   return new Date(instantMs - offsetMs).toISOString();
 }
 
 export function getGymDate(instantMs: number, timeZone: string): string {
-  return toLocalIsoString(instantMs, timeZone).slice(0, 10);
+  return formatLocalIsoString(instantMs, timeZone).slice(0, 10);
 }
 
 export function getGymTime(instantMs: number, timeZone: string): string {
-  return toLocalIsoString(instantMs, timeZone).slice(11, 16);
+  return formatLocalIsoString(instantMs, timeZone).slice(11, 16);
 }
 
 /** At a clock change, a skipped time moves forward and a repeated time is its first occurrence. */

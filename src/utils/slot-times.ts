@@ -1,10 +1,8 @@
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../constants/time';
 import type { ClassSlot } from '../types/api';
 
 // Times are `HH:mm` on a wall clock, and wrap at midnight.
 
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-export const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const DEFAULT_START_TIME = '18:00';
 const DEFAULT_DURATION_MIN = 60;
 

@@ -1,11 +1,11 @@
 import sortBy from 'lodash/sortBy';
+import { WEEKDAYS } from '../constants/time';
 import type { Cancellation, ClassSlot } from '../types/api';
 import {
   findCancellation,
   getNextWeekdayDate,
   type ClassOccurrence,
 } from './class-windows';
-import { WEEKDAYS } from './slot-times';
 
 export type SlotStatus = 'open' | 'cancelled' | 'scheduled';
 

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '../../src/constants/time';
 import { TEST_DATE } from '../builders';
 import { describeEachBackend, STARTING_CLASS_COUNT } from './backends';
 import { buildRefusal, expectFields, getTimestamp, openGym } from './client';
-
-const HOUR_MS = 3_600_000;
 
 type Client = Awaited<ReturnType<typeof openGym>>;
 

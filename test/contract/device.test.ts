@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { DAY_MS } from '../../src/constants/time';
 import {
   checkInStudent,
   requestSync,
@@ -17,8 +18,6 @@ import {
   describeEachBackend,
   STARTING_CLASS_COUNT,
 } from './backends';
-
-const DAY_MS = 86_400_000;
 
 describeEachBackend(getBackend => {
   let gym: ContractGym;

@@ -1,8 +1,8 @@
+import { MINUTE_MS } from '../../src/constants/time';
 import { TEST_DATE, TEST_NOW_MS } from '../builders';
 import { describeEachBackend, STARTING_CLASS_COUNT } from './backends';
 import { buildRefusal, expectFields, openGym } from './client';
 
-const MINUTE_MS = 60_000;
 /** 23:59 in the gym. */
 const BEFORE_MIDNIGHT_MS = TEST_NOW_MS + 369 * MINUTE_MS;
 

@@ -1,6 +1,6 @@
 import { SIGN_OUT_SYNC_TIMEOUT_MS } from '../../constants/sync';
 import {
-  type RefusedFailure,
+  NOT_A_MEMBER_FAILURE,
   rethrowUnlessApiFailure,
 } from '../../services/api/api-failure';
 import { baseApi } from '../../services/api/base-api';
@@ -28,12 +28,6 @@ import type { StoreThunk } from '../types';
 import { removeOperations } from './queue-thunks';
 
 // The sign-in thunks reject with an ApiFailure.
-
-const NOT_A_MEMBER_FAILURE: RefusedFailure = {
-  kind: 'refused',
-  status: 403,
-  code: 'not_a_member',
-};
 
 function openAccount(account: Account): StoreThunk {
   return (dispatch, getState, { adapters }) => {
@@ -107,7 +101,7 @@ function startSession(
   };
 }
 
-/** Resolves to the account's gyms. The device is signed in after `selectGym`. */
+/** Resolves to the account's gyms. The device is signed in after `signInToGym`. */
 export function signIn(
   credentials: LoginRequest,
 ): StoreThunk<Promise<GymMembership[]>> {
@@ -119,10 +113,10 @@ export function signIn(
 }
 
 /** Resolves after the first snapshot request, also when that failed. */
-export function selectGym(gymId: string): StoreThunk<Promise<void>> {
+export function signInToGym(gymId: string): StoreThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {
     if (!context.pendingLogin) {
-      throw new Error('selectGym requires a preceding signIn');
+      throw new Error('signInToGym requires a preceding signIn');
     }
     await dispatch(startSession(context.pendingLogin, gymId));
     context.pendingLogin = null;

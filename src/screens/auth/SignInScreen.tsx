@@ -4,17 +4,11 @@ import { BrandMark } from '../../components/layout/BrandMark';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { signIn } from '../../redux/actions';
 import { useStoreDispatch } from '../../redux/hooks';
-import type { RefusedFailure } from '../../services/api/api-failure';
+import { NOT_A_MEMBER_FAILURE } from '../../services/api/api-failure';
 import type { GymMembership, LoginRequest } from '../../types/api';
 import { AuthLayout } from './AuthLayout';
 import { CredentialsForm } from './CredentialsForm';
 import { GymPicker } from './GymPicker';
-
-const NO_GYM_FAILURE: RefusedFailure = {
-  kind: 'refused',
-  status: 403,
-  code: 'not_a_member',
-};
 
 interface SignInScreenProps {
   onOpenGym(gymId: string): Promise<void>;
@@ -29,7 +23,7 @@ export function SignInScreen({ onOpenGym }: SignInScreenProps): ReactElement {
     const gyms = await dispatch(signIn(credentials));
     const [firstGym] = gyms;
     if (!firstGym) {
-      throw NO_GYM_FAILURE;
+      throw NOT_A_MEMBER_FAILURE;
     }
     if (gyms.length === 1) {
       await onOpenGym(firstGym.id);

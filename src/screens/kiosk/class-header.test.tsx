@@ -21,9 +21,9 @@ import {
   SLOT,
 } from '../../../test/kiosk-fixture';
 import { advanceAppTime, renderApp } from '../../../test/render-app';
+import { MINUTE_MS } from '../../constants/time';
 import { getSessionId } from '../../utils/class-windows';
 
-const MINUTE_MS = 60_000;
 const BASICS = buildSlot({
   title: 'Basics',
   startTime: '17:00',

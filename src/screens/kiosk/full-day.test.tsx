@@ -3,8 +3,8 @@ import range from 'lodash/range';
 import { buildSlot, buildStudent, TEST_DATE } from '../../../test/builders';
 import { createGymServer, installFakeClock } from '../../../test/kiosk-fixture';
 import { advanceAppTime, renderApp } from '../../../test/render-app';
+import { MINUTE_MS } from '../../constants/time';
 
-const MINUTE_MS = 60_000;
 const DAY_START_MS = Date.parse(`${TEST_DATE}T09:00:00-05:00`);
 const CLASS_COUNT = 12;
 const CLASS_INTERVAL_MIN = 80;

@@ -12,8 +12,7 @@ import {
   startKiosk,
 } from '../../../test/kiosk-fixture';
 import { advanceAppTime, launchApp, renderApp } from '../../../test/render-app';
-
-const DAY_MS = 24 * 60 * 60_000;
+import { DAY_MS } from '../../constants/time';
 
 installFakeClock();
 

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../components/inputs/DateTimeField';
+import { MINUTES_PER_HOUR } from '../../constants/time';
 import {
   addMinutes,
   endsOnNextDay,
   getDurationMin,
-  MINUTES_PER_HOUR,
   type SlotTimes,
 } from '../../utils/slot-times';
 import type { SlotForm } from './slot-form';

@@ -7,11 +7,11 @@ import { View } from 'react-native';
 import { Touchable } from '../../components/buttons/Touchable';
 import { FieldFrame } from '../../components/inputs/FieldFrame';
 import { Typography } from '../../components/text/Typography';
+import { WEEKDAYS } from '../../constants/time';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStyleHook } from '../../hooks/useTheme';
 import { MIN_TOUCH_TARGET, RADIUS } from '../../themes/metrics';
 import { MAX_DISPLAY_FONT_SCALE } from '../../themes/typography';
-import { WEEKDAYS } from '../../utils/slot-times';
 import type { SlotForm } from './slot-form';
 
 interface WeekdayFieldProps {

@@ -23,6 +23,13 @@ export type ApiFailure = UnreachableFailure | RefusedFailure;
 
 export const UNREACHABLE_FAILURE: UnreachableFailure = { kind: 'unreachable' };
 
+/** The API's refusal, for a login that lacks the requested gym or has none. */
+export const NOT_A_MEMBER_FAILURE: RefusedFailure = {
+  kind: 'refused',
+  status: 403,
+  code: 'not_a_member',
+};
+
 const SESSION_ENDED_CODES = [
   'invalid_refresh_token',
   'not_a_member',

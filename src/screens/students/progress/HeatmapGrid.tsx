@@ -1,8 +1,8 @@
-import range from 'lodash/range';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { Typography } from '../../../components/text/Typography';
+import { WEEKDAYS } from '../../../constants/time';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLayout } from '../../../hooks/useLayout';
 import { createStyleHook } from '../../../hooks/useTheme';
@@ -69,7 +69,7 @@ export const HeatmapGrid = memo(function HeatmapGridContent({
       </View>
       <View style={[styles.weeks, spacing]}>
         <View style={[styles.weekdays, spacing]}>
-          {range(1, 8).map(weekday => (
+          {WEEKDAYS.map(weekday => (
             <View key={weekday} style={styles.weekday}>
               {LABELLED_WEEKDAYS.includes(weekday) &&
                 renderLabel(formatWeekday(weekday, 'short'))}
