@@ -2,6 +2,8 @@ import {
   enterPin,
   expect,
   expectAccessible,
+  getButton,
+  getHeading,
   getStudentTile,
   goOffline,
   openPinPad,
@@ -12,15 +14,13 @@ import {
   signIn,
   STAFF_PIN,
   submitSignIn,
+  tapButton,
   test,
 } from './support';
 import {
   enterWrongPins,
   fillNewPin,
-  getButton,
-  getHeading,
   revokeAllDevices,
-  tapButton,
 } from './support/access-actions';
 
 test.describe('sign-in', () => {

@@ -2,17 +2,17 @@ import type { Page } from '@playwright/test';
 import {
   expect,
   expectAccessible,
+  getButton,
   getSessionId,
   getStudentTile,
   goOffline,
   goOnline,
   openStaffTab,
+  pickValue,
   signIn,
   test,
 } from './support';
 import { checkIn } from './support/kiosk-actions';
-import { getButton } from './support/access-actions';
-import { pickValue } from './support/schedule-actions';
 
 const THREE_NAMES = ['Aiko Tanaka', 'Ben Halloran', 'Chloe Park'];
 

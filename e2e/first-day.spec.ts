@@ -1,27 +1,26 @@
 import type { Page } from '@playwright/test';
 import {
+  chooseOption,
   enterPin,
   expect,
+  getButton,
   getStudentTile,
   goOffline,
   goOnline,
   openPinPad,
   openStaffArea,
   openStaffTab,
+  pickValue,
+  returnToKiosk,
   runCreateOwnerCommand,
   signIn,
+  tapButton,
+  tapDialogButton,
   test,
 } from './support';
 import { checkIn, closeConfirmation } from './support/kiosk-actions';
-import { getButton } from './support/access-actions';
-import { fillGymDetails, pickValue } from './support/schedule-actions';
-import {
-  chooseOption,
-  getStudentRow,
-  returnToList,
-  tapButton,
-  tapDialogButton,
-} from './support/students';
+import { fillGymDetails } from './support/schedule-actions';
+import { getStudentRow, returnToList } from './support/student-actions';
 
 const PIN = '2468';
 const OFFLINE_NAMES = ['Aiko Tanaka', 'Ben Halloran', 'Chloe Park'];
@@ -41,10 +40,6 @@ async function addStudent(
   await expect(
     page.getByRole('textbox', { name: 'Name', exact: true }),
   ).toHaveValue('');
-}
-
-function returnToKiosk(page: Page) {
-  return tapButton(page, /^(Kiosk|Back to kiosk)$/);
 }
 
 test("a new owner's first day, through the screens alone", async ({

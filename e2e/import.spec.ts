@@ -1,25 +1,18 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import {
+  chooseFieldOption,
   expect,
   expectAccessible,
+  getButton,
   getStudentTile,
   goOffline,
   goOnline,
   type GymClient,
-  openStaffTab,
-  signIn,
+  returnToKiosk,
   test,
 } from './support';
-import {
-  chooseFile,
-  chooseOption,
-  getSheet,
-  openAttendanceExport,
-  openImportSheet,
-} from './support/import-actions';
-import { getButton } from './support/access-actions';
-import { pickValue } from './support/schedule-actions';
+import { chooseFile, openImportSheet } from './support/import-actions';
 
 const TABLET = { tag: '@tablet' };
 const PHONE = { tag: '@phone' };
@@ -37,14 +30,6 @@ async function listRanks(gym: GymClient) {
       return `${displayName}: ${belt?.name} ${stripes}`;
     })
     .sort();
-}
-
-async function shareExport(page: Page) {
-  const pendingDownload = page.waitForEvent('download');
-  await getButton(getSheet(page), 'Export').tap();
-  const download = await pendingDownload;
-  const text = await readFile(await download.path(), 'utf8');
-  return { fileName: download.suggestedFilename(), text };
 }
 
 test('a 300-student file becomes kiosk tiles that keep their progress', async ({
@@ -70,7 +55,7 @@ test('a 300-student file becomes kiosk tiles that keep their progress', async ({
   await confirmImport(page, 'Import 300 students');
   await expectAccessible(page);
   await getButton(page, 'Done').tap();
-  await page.getByRole('button', { name: /^(Back to kiosk|Kiosk)$/ }).tap();
+  await returnToKiosk(page);
   await getStudentTile(page, 'Aarón Núñez').tap();
 
   await expect(page.getByText('2 classes to your next stripe')).toBeVisible();
@@ -110,8 +95,8 @@ test(
     await page
       .getByRole('switch', { name: 'Row 1 holds the column titles' })
       .tap();
-    await chooseOption(page, 'Kämpfer', 'Full name');
-    await chooseOption(page, 'Gürtel', 'Belt');
+    await chooseFieldOption(page, 'Kämpfer', 'Full name');
+    await chooseFieldOption(page, 'Gürtel', 'Belt');
     await getButton(page, 'Continue').tap();
     await confirmImport(page, 'Import 1 student');
 
@@ -133,7 +118,7 @@ test(
     ).toBeVisible();
     await expectAccessible(page);
 
-    await chooseOption(page, 'Navy', 'Blue');
+    await chooseFieldOption(page, 'Navy', 'Blue');
     await getButton(page, 'Continue').tap();
     await confirmImport(page, 'Import 2 students');
 
@@ -266,41 +251,5 @@ test(
 
     await expect(page.getByRole('alert')).toContainText('Nothing was saved');
     await expect(page.getByRole('radio', { name: '1 New' })).toBeVisible();
-  },
-);
-
-test(
-  'the students export reaches the share sheet',
-  PHONE,
-  async ({ page, gym }) => {
-    await gym.addStudents(['José Núñez', '=1+1']);
-    await signIn(page, gym.owner);
-    await openStaffTab(page, 'Students');
-    await getButton(page, 'Export').tap();
-    await expectAccessible(page);
-
-    const { fileName, text } = await shareExport(page);
-
-    expect(fileName).toBe('students-2027-01-11.csv');
-    expect(text).toMatch(/^\ufeffName,.*\r\n'=1\+1,.*\r\nJosé Núñez,White,/);
-  },
-);
-
-test(
-  'the attendance export holds the chosen dates',
-  TABLET,
-  async ({ page, gym }) => {
-    const student = await gym.addStudent();
-    await gym.addCheckIn(student.id, `${gym.slot.id}_2027-01-04`);
-    await gym.addCheckIn(student.id, gym.sessionId);
-    await openAttendanceExport(page, gym);
-    await expectAccessible(page);
-    await pickValue(page, 'From', '2027-01-05');
-
-    const { text } = await shareExport(page);
-
-    expect(text.trim().split('\r\n').slice(1)).toEqual([
-      expect.stringContaining('2027-01-11,Adults BJJ,18:00,19:00,Erin Walsh,'),
-    ]);
   },
 );

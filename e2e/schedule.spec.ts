@@ -4,14 +4,15 @@ import { ACTIVE_REFRESH_INTERVAL_MS } from '../src/constants/sync';
 import {
   expect,
   expectAccessible,
+  getButton,
   getStudentTile,
   openStaffTab,
+  pickValue,
   signIn,
   test,
   TODAY,
 } from './support';
-import { getButton } from './support/access-actions';
-import { getSlotButton, pickValue } from './support/schedule-actions';
+import { getSlotButton } from './support/schedule-actions';
 
 async function openSchedule(page: Page, gym: GymClient) {
   await signIn(page, gym.owner);

@@ -3,9 +3,12 @@ import {
   enterPin,
   expect,
   expectAccessible,
+  getButton,
+  getHeading,
   getStudentTile,
   goOffline,
   goOnline,
+  type GymClient,
   openPinPad,
   openStaffTab,
   restartApp,
@@ -13,15 +16,10 @@ import {
   signIn,
   STAFF_PIN,
   submitSignIn,
-  test,
-  type GymClient,
-} from './support';
-import {
-  fillNewPin,
-  getButton,
-  getHeading,
   tapButton,
-} from './support/access-actions';
+  test,
+} from './support';
+import { fillNewPin } from './support/access-actions';
 import { openSetting, refuseCheckIns } from './support/settings-actions';
 
 const NEW_PASSWORD = 'a brand new password';

@@ -3,13 +3,13 @@ import {
   enterPin,
   expect,
   expectAccessible,
+  getButton,
   openPinPad,
   openStaffTab,
   runCreateOwnerCommand,
   signIn,
   test,
 } from './support';
-import { getButton } from './support/access-actions';
 import { fillGymDetails } from './support/schedule-actions';
 
 async function saveFirstSetup(page: Page) {

@@ -1,21 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import {
+  chooseOption,
   expect,
   expectAccessible,
   getStudentTile,
+  returnToKiosk,
   sendPushMessage,
+  tapButton,
+  tapDialogButton,
   test,
 } from './support';
 import {
-  chooseOption,
   getStudentRows,
   openProgress,
   openStudents,
   returnToList,
-  tapButton,
-  tapDialogButton,
-} from './support/students';
+} from './support/student-actions';
 
 /** The server saves the next award, and the app receives no reply. */
 function loseNextAwardReply(page: Page) {
@@ -45,7 +46,7 @@ test('after a stripe, the next check-in shows it and a reset count', async ({
   await expect(page.getByText('Stripe 2 awarded on Blue belt')).toBeVisible();
   await expectAccessible(page);
   await returnToList(page);
-  await tapButton(page, /^(Kiosk|Back to kiosk)$/);
+  await returnToKiosk(page);
   await getStudentTile(page, 'Erin Walsh').tap();
 
   const confirmation = page.getByTestId('confirmation');

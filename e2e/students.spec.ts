@@ -1,24 +1,24 @@
 import type { Page } from '@playwright/test';
 import { addDays } from '../src/utils/gym-time';
 import {
+  chooseOption,
   expect,
   expectAccessible,
   getSessionId,
   getStudentTile,
   openStaffTab,
   sendPushMessage,
+  tapButton,
+  tapDialogButton,
   test,
   TODAY,
 } from './support';
 import {
-  chooseOption,
   getStudentRow,
   getStudentRows,
   openProgress,
   openStudents,
-  tapButton,
-  tapDialogButton,
-} from './support/students';
+} from './support/student-actions';
 
 function getNameField(page: Page) {
   return page.getByRole('textbox', { name: 'Name', exact: true });

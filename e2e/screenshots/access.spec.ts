@@ -1,13 +1,12 @@
 import {
   enterWrongPins,
   fillNewPin,
-  getHeading,
   revokeAllDevices,
-  tapButton,
 } from '../support/access-actions';
 import {
   enterPin,
   expect,
+  getHeading,
   goOffline,
   openPinPad,
   openStaffTab,
@@ -16,6 +15,7 @@ import {
   signIn,
   STAFF_PIN,
   submitSignIn,
+  tapButton,
   test,
 } from '../support/screenshots';
 

@@ -1,7 +1,7 @@
 import { checkIn } from '../support/kiosk-actions';
-import { getButton } from '../support/access-actions';
 import {
   expect,
+  getButton,
   getStudentTile,
   goOffline,
   openStaffTab,

@@ -1,18 +1,18 @@
 import { readFile } from 'node:fs/promises';
 import {
   chooseFile,
-  chooseOption,
-  getSheet,
   openAttendanceExport,
   openImportSheet,
 } from '../support/import-actions';
-import { getButton } from '../support/access-actions';
-import { pickValue } from '../support/schedule-actions';
 import {
+  chooseFieldOption,
   expect,
+  getButton,
+  getDialog,
   goOffline,
   goOnline,
   openStaffTab,
+  pickValue,
   signIn,
   test,
 } from '../support/screenshots';
@@ -116,7 +116,7 @@ test('a full import', async ({ page, gym, capture }) => {
   ]);
   await openImportSheet(page, gym);
   await chooseFile(page, ROSTER_FILE);
-  await chooseOption(page, 'Navy', 'Blue');
+  await chooseFieldOption(page, 'Navy', 'Blue');
   await capture('import-ranks');
 
   await getButton(page, 'Continue').tap();
@@ -138,7 +138,7 @@ test('a full import', async ({ page, gym, capture }) => {
     await getButton(page, 'Continue').tap();
   }
 
-  const saveButton = getSheet(page).getByRole('button', {
+  const saveButton = getDialog(page).getByRole('button', {
     name: /^Import \d+/,
   });
   await expect(saveButton).toBeVisible();
@@ -165,7 +165,7 @@ test('exporting students', async ({ page, gym, capture }) => {
   await capture('export-students');
 
   await goOffline(page);
-  await getButton(getSheet(page), 'Export').tap();
+  await getButton(getDialog(page), 'Export').tap();
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('export-students-error');
 });

@@ -1,7 +1,7 @@
 import { signInInPortuguese } from '../support/portuguese-actions';
-import { getButton } from '../support/access-actions';
 import {
   expect,
+  getButton,
   getStudentTile,
   openStaffTab,
   test,

@@ -1,9 +1,10 @@
-import { getButton } from '../support/access-actions';
-import { getSlotButton, pickValue } from '../support/schedule-actions';
+import { getSlotButton } from '../support/schedule-actions';
 import {
   expect,
+  getButton,
   goOffline,
   openStaffTab,
+  pickValue,
   signIn,
   test,
 } from '../support/screenshots';

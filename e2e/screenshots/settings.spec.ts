@@ -1,11 +1,12 @@
-import { getHeading, tapButton } from '../support/access-actions';
 import {
   expect,
+  getHeading,
   getStudentTile,
   goOffline,
   openStaffTab,
   restartApp,
   signIn,
+  tapButton,
   test,
 } from '../support/screenshots';
 import { openSetting, refuseCheckIns } from '../support/settings-actions';

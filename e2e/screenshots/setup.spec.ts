@@ -1,7 +1,7 @@
-import { getButton } from '../support/access-actions';
 import { fillGymDetails } from '../support/schedule-actions';
 import {
   expect,
+  getButton,
   goOffline,
   openStaffTab,
   signIn,

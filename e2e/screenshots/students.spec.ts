@@ -1,17 +1,21 @@
 import type { Page } from '@playwright/test';
 import { SAMPLE_BELTS } from '../../dev/sample-gym/belts';
 import { buildStudentNames } from '../../dev/sample-gym/names';
-import { expect, goOffline, test } from '../support/screenshots';
 import {
   chooseOption,
+  expect,
+  goOffline,
+  tapButton,
+  tapDialogButton,
+  test,
+} from '../support/screenshots';
+import {
   getStudentRow,
   getStudentRows,
   openProgress,
   openStudents,
   returnToList,
-  tapButton,
-  tapDialogButton,
-} from '../support/students';
+} from '../support/student-actions';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Ode';
 

@@ -1,23 +1,7 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { GymClient } from '../../dev/server/gym-client';
 import type { DeviceList } from '../../src/types/api';
 import { enterPin } from './actions';
-
-export function getButton(
-  scope: Page | Locator,
-  name: string | RegExp,
-): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-export function getHeading(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('heading', { name, exact: true });
-}
-
-/** Of two buttons with one name, the later is in the topmost dialog. */
-export function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return getButton(page, name).last().tap();
-}
 
 export async function enterWrongPins(page: Page, count: number): Promise<void> {
   for (let index = 0; index < count; index += 1) {

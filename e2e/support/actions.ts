@@ -1,8 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { STAFF_PIN } from '../../dev/server/gym-client';
 import type { Credentials } from '../../dev/server/messages';
-
-const STAFF_LONG_PRESS_MS = 3000;
+import { CORNER_HOLD_DURATION_MS } from '../../src/constants/staff-lock';
+import { getButton } from './controls';
 
 /** Fills in and submits the sign-in form, without waiting for the result. */
 export async function submitSignIn(
@@ -11,7 +11,7 @@ export async function submitSignIn(
 ): Promise<void> {
   await page.getByLabel('Email', { exact: true }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).tap();
+  await getButton(page, 'Sign in').tap();
 }
 
 /** Opens the app, signs in, and waits until the form has gone. */
@@ -30,21 +30,17 @@ export function getStudentTile(page: Page, displayName: string): Locator {
     .and(page.getByRole('button', { name: displayName }));
 }
 
-function getPinKey(page: Page, digit: string): Locator {
-  return page.getByRole('button', { name: digit, exact: true });
-}
-
 export async function openPinPad(page: Page): Promise<void> {
   await page.getByTestId('staff-corner').hover();
   await page.mouse.down();
-  await page.clock.runFor(STAFF_LONG_PRESS_MS);
-  await expect(getPinKey(page, '0')).toBeVisible();
+  await page.clock.runFor(CORNER_HOLD_DURATION_MS);
+  await expect(getButton(page, '0')).toBeVisible();
   await page.mouse.up();
 }
 
 export async function enterPin(page: Page, pin: string): Promise<void> {
   for (const digit of pin) {
-    await getPinKey(page, digit).tap();
+    await getButton(page, digit).tap();
   }
 }
 
@@ -66,6 +62,11 @@ export async function openStaffTab(page: Page, name: string): Promise<void> {
     await openStaffArea(page);
   }
   await tab.tap();
+}
+
+/** Locks the staff area, from the rail or from a phone's header. */
+export function returnToKiosk(page: Page): Promise<void> {
+  return getButton(page, /^(Kiosk|Back to kiosk)$/).tap();
 }
 
 /** The device loses its link, and the app receives a connectivity event. */

@@ -1,19 +1,14 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { GymClient } from '../../dev/server/gym-client';
 import { openStaffTab, signIn } from './actions';
-import { getButton } from './access-actions';
-
-/** The innermost open sheet or dialog. */
-export function getSheet(page: Page): Locator {
-  return page.getByRole('dialog').last();
-}
+import { getButton } from './controls';
+import { openStudents } from './student-actions';
 
 export async function openImportSheet(
   page: Page,
   gym: GymClient,
 ): Promise<void> {
-  await signIn(page, gym.owner);
-  await openStaffTab(page, 'Students');
+  await openStudents(page, gym);
   await page.getByRole('button', { name: /^Import( a list)?$/ }).tap();
 }
 
@@ -27,20 +22,6 @@ export async function chooseFile(
   await (
     await fileChooser
   ).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
-}
-
-/** Opens the field or row whose label starts with `label`, and picks `option` in its sheet. */
-export async function chooseOption(
-  page: Page,
-  label: string,
-  option: string,
-): Promise<void> {
-  await getSheet(page)
-    .getByRole('button', { name: new RegExp(`^${label}`) })
-    .tap();
-  const radio = page.getByRole('radio', { name: option, exact: true });
-  await radio.tap();
-  await radio.waitFor({ state: 'hidden' });
 }
 
 export async function openAttendanceExport(

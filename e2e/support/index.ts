@@ -7,5 +7,6 @@ export {
 export { expectAccessible } from './accessibility';
 export * from './actions';
 export { TODAY } from './clock';
+export * from './controls';
 export { getSessionId, test } from './fixtures';
 export { runCreateOwnerCommand } from './owner-command';

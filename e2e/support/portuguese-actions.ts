@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Credentials } from '../../dev/server/messages';
-import { getButton } from './access-actions';
+import { getButton } from './controls';
 
 /** For a page whose locale is pt-BR. */
 export async function signInInPortuguese(

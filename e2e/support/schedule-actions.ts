@@ -9,18 +9,6 @@ export function getSlotButton(
   return page.getByRole('button', { name: `${title}, ${weekday}` });
 }
 
-/** Opens the picker of the time or date field with `label`, sets `value` and closes it. */
-export async function pickValue(
-  page: Page,
-  label: string,
-  value: string,
-): Promise<void> {
-  const field = page.getByRole('button', { name: new RegExp(`^${label}, `) });
-  await field.tap();
-  await page.getByTestId('date-time-picker').fill(value);
-  await field.tap();
-}
-
 export async function fillGymDetails(
   page: Page,
   name: string,

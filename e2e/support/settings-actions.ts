@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { tapButton } from './access-actions';
 import { openStaffTab } from './actions';
+import { tapButton } from './controls';
 
 /** Tapping the selected tab also returns a phone to the menu. `title` is the start of a row in the Settings menu. */
 export async function openSetting(page: Page, title: string): Promise<void> {

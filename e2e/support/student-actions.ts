@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import escapeRegExp from 'lodash/escapeRegExp';
 import type { GymClient } from '../../dev/server/gym-client';
 import { openStaffTab, signIn } from './actions';
-import { getButton } from './access-actions';
+import { getButton } from './controls';
 
 export async function openStudents(page: Page, gym: GymClient) {
   await signIn(page, gym.owner);
@@ -26,23 +26,6 @@ export async function openProgress(
 ) {
   await openStudents(page, gym);
   await getStudentRow(page, displayName).tap();
-}
-
-/** Taps a button of the topmost sheet or dialog. */
-export function tapDialogButton(page: Page, name: string | RegExp) {
-  return page
-    .getByRole('dialog')
-    .last()
-    .getByRole('button', { name, exact: true })
-    .tap();
-}
-
-export function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
-
-export function chooseOption(page: Page, name: string | RegExp) {
-  return page.getByRole('radio', { name, exact: true }).tap();
 }
 
 /** A tablet shows the list beside Progress, and has no Back button. */
