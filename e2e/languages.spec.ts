@@ -16,6 +16,6 @@ test('a Brazilian device confirms a check-in in Portuguese', async ({
   await getStudentTile(page, 'João Lima').tap();
   await clock.runFor(600);
 
-  await expect(page.getByText('1 aula para o seu próximo grau')).toBeVisible();
+  await expect(page.getByText('1 aula para o próximo grau')).toBeVisible();
   await expectAccessible(page);
 });

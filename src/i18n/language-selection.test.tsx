@@ -26,7 +26,7 @@ async function selectSpanishInSettings() {
 
 it.each([
   ['es-MX', '2 clases para tu próximo grado'],
-  ['pt-BR', '2 aulas para o seu próximo grau'],
+  ['pt-BR', '2 aulas para o próximo grau'],
   ['ja-JP', '2 classes to your next stripe'],
 ])('confirms a check-in on a %s device', async (languageTag, expectedText) => {
   const localization = buildLocalization(languageTag);

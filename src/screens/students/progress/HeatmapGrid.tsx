@@ -98,7 +98,7 @@ export const HeatmapGrid = memo(function HeatmapGridContent({
 });
 
 const LABEL_HEIGHT = 14;
-const WEEKDAY_COLUMN_WIDTH = 28;
+const WEEKDAY_COLUMN_WIDTH = 32;
 
 const useStyles = createStyleHook(colors => ({
   heatmap: { gap: SPACING.xs },
