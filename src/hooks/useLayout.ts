@@ -5,11 +5,14 @@ const MIN_TABLET_WIDTH = 700;
 const MIN_TABLET_HEIGHT = 520;
 const MIN_WIDE_TABLET_WIDTH = 1000;
 const MAX_SHORT_HEIGHT = 500;
+const MIN_LARGE_FONT_SCALE = 1.5;
 
 export interface Layout {
   width: number;
   height: number;
   fontScale: number;
+  /** Text leaves no room beside it, so rows stack and decorations are omitted. */
+  hasLargeText: boolean;
   /** Follows the window, not the device, so a tablet in split view gets the phone layout. */
   isTablet: boolean;
   isWideTablet: boolean;
@@ -26,6 +29,7 @@ export function useLayout(): Layout {
     width,
     height,
     fontScale,
+    hasLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
     isTablet,
     isWideTablet: isTablet && width >= MIN_WIDE_TABLET_WIDTH,
     isShort: height <= MAX_SHORT_HEIGHT,

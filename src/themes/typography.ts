@@ -11,6 +11,8 @@ export const FONTS = {
 export const MAX_FONT_SCALE = 2;
 /** For text that is already large, or that sits in a control of fixed size. */
 export const MAX_DISPLAY_FONT_SCALE = 1.3;
+/** For headings and for text that does not scroll, which would displace the content. */
+export const MAX_HEADER_FONT_SCALE = 1.5;
 
 export const TEXT_STYLES = {
   title: {

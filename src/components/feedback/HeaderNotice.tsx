@@ -11,7 +11,7 @@ export function HeaderNotice(
   const { gutter } = useLayout();
   return (
     <View style={[styles.container, { paddingHorizontal: gutter }]}>
-      <Notice {...props} />
+      <Notice {...props} isPinned />
     </View>
   );
 }

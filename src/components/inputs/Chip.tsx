@@ -39,7 +39,11 @@ export function Chip({
 }
 
 const useStyles = createStyleHook(colors => ({
-  touchTarget: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  touchTarget: {
+    minHeight: MIN_TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+  },
   chip: {
     minWidth: MIN_TOUCH_TARGET,
     alignItems: 'center',

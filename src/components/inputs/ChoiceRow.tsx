@@ -10,6 +10,7 @@ interface ChoiceRowProps extends Pick<
   | 'title'
   | 'subtitle'
   | 'subtitleColor'
+  | 'accessory'
   | 'trailing'
   | 'disabled'
   | 'style'

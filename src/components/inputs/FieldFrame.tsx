@@ -46,9 +46,7 @@ export function FieldErrorText({ message }: { message: string }): ReactElement {
   useAnnouncement(message);
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>
-      <View style={styles.errorIcon}>
-        <CircleAlert size={18} color={colors.danger} />
-      </View>
+      <CircleAlert size={18} color={colors.danger} />
       <Typography color="danger" style={styles.errorText}>
         {message}
       </Typography>
@@ -58,7 +56,6 @@ export function FieldErrorText({ message }: { message: string }): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { gap: SPACING.sm },
-  error: { flexDirection: 'row', gap: SPACING.sm },
-  errorIcon: { paddingTop: 1 },
+  error: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   errorText: { flex: 1, fontSize: 14, lineHeight: 20 },
 });

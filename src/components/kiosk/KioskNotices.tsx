@@ -33,16 +33,17 @@ export function KioskNotices({ nowMs }: { nowMs: number }): ReactElement {
     <>
       {isSignInRequired && (
         <Notice
+          isPinned
           tone="neutral"
           icon={KeyRound}
           message={t('kiosk.notices.signInRequired')}
         />
       )}
       {isCacheStale && (
-        <Notice icon={CloudOff} message={t('kiosk.notices.stale')} />
+        <Notice isPinned icon={CloudOff} message={t('kiosk.notices.stale')} />
       )}
       {isClockWrong && (
-        <Notice icon={Clock} message={t('kiosk.notices.wrongClock')} />
+        <Notice isPinned icon={Clock} message={t('kiosk.notices.wrongClock')} />
       )}
     </>
   );

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { createStyleHook, useTheme } from '../../hooks/useTheme';
 import { RADIUS, SPACING } from '../../themes/metrics';
 import type { Palette } from '../../themes/palettes';
@@ -19,7 +20,9 @@ export interface ListRowProps {
   icon?: LucideIcon;
   iconColor?: keyof Palette;
   leading?: ReactNode;
-  /** Must hold no button when the row has `onPress`. */
+  /** A belt, badge or labelled button: before `trailing`, or below the texts when they are large. */
+  accessory?: ReactNode;
+  /** Like `accessory`, must hold no button when the row has `onPress`. */
   trailing?: ReactNode;
   hasChevron?: boolean;
   /** Marks the row whose details fill the second pane. */
@@ -41,6 +44,7 @@ export function ListRow({
   icon: Icon,
   iconColor = 'textMuted',
   leading,
+  accessory,
   trailing,
   hasChevron = false,
   isHighlighted = false,
@@ -52,6 +56,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
   const rowStyle = [styles.row, isHighlighted && styles.highlightedRow, style];
   const content = (
     <>
@@ -74,7 +79,11 @@ export function ListRow({
             {subtitle}
           </Typography>
         ) : null}
+        {hasLargeText && accessory ? (
+          <View style={styles.stackedAccessory}>{accessory}</View>
+        ) : null}
       </View>
+      {!hasLargeText && accessory}
       {trailing}
       {hasChevron && <ChevronRight size={20} color={colors.textMuted} />}
     </>
@@ -111,4 +120,10 @@ const useStyles = createStyleHook(colors => ({
     backgroundColor: colors.surfaceRaised,
   },
   texts: { flex: 1 },
+  stackedAccessory: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
 }));

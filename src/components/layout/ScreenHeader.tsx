@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { MIN_TOUCH_TARGET, SPACING } from '../../themes/metrics';
+import { MAX_HEADER_FONT_SCALE } from '../../themes/typography';
 import { IconButton } from '../buttons/IconButton';
 import { Typography } from '../text/Typography';
 
@@ -53,7 +54,11 @@ export function ScreenHeader({
           {title}
         </Typography>
         {subtitle ? (
-          <Typography variant={isTablet ? 'body' : 'caption'} color="textMuted">
+          <Typography
+            variant={isTablet ? 'body' : 'caption'}
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {subtitle}
           </Typography>
         ) : null}

@@ -53,7 +53,7 @@ export function StudentChecklist<Entry extends RosterEntry>({
         subtitle={
           describeEntry?.(entry) ?? (belt && formatRank(belt.name, stripes))
         }
-        trailing={belt && <MiniBelt belt={belt} stripes={stripes} />}
+        accessory={belt && <MiniBelt belt={belt} stripes={stripes} />}
         isChecked={isChecked}
         style={{ paddingHorizontal: gutter }}
         onPress={() =>

@@ -5,9 +5,15 @@ import type { Palette } from '../../themes/palettes';
 import {
   MAX_DISPLAY_FONT_SCALE,
   MAX_FONT_SCALE,
+  MAX_HEADER_FONT_SCALE,
   TEXT_STYLES,
   type TextVariant,
 } from '../../themes/typography';
+
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  title: MAX_DISPLAY_FONT_SCALE,
+  heading: MAX_HEADER_FONT_SCALE,
+};
 
 interface TypographyProps extends TextProps {
   variant?: TextVariant;
@@ -25,9 +31,7 @@ export function Typography({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={
-        variant === 'title' ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE
-      }
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         TEXT_STYLES[variant],

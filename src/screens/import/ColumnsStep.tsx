@@ -10,6 +10,7 @@ import { RowGroup } from '../../components/layout/Card';
 import { ListRow } from '../../components/layout/ListRow';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Typography } from '../../components/text/Typography';
+import { useLayout } from '../../hooks/useLayout';
 import type {
   ImportColumn,
   ImportColumnRole,
@@ -40,6 +41,7 @@ function ColumnRow({
   onChangeRole,
 }: ColumnRowProps): ReactElement {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const [isOpen, setIsOpen] = useState(false);
   const samples = column.samples.join(' · ');
 
@@ -55,12 +57,12 @@ function ColumnRow({
         title={title}
         subtitle={samples}
         numberOfLines={1}
-        trailing={
+        accessory={
           <Typography
             variant="label"
-            align="right"
+            align={hasLargeText ? 'left' : 'right'}
             color={column.role === 'ignore' ? 'textMuted' : 'accentText'}
-            style={styles.role}
+            style={!hasLargeText && styles.role}
           >
             {t(`imports.columns.roles.${column.role}`)}
           </Typography>

@@ -65,7 +65,7 @@ function NamesakeCard({
       <ListRow
         title={shownRow.displayName}
         subtitle={describeValues(shownRow)}
-        trailing={
+        accessory={
           <Badge isSmall label={t('imports.rowNumber', { rowNumber })} />
         }
       />

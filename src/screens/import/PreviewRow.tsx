@@ -53,7 +53,7 @@ function PreviewRowContent({
       leading={leading}
       title={row.displayName}
       subtitle={row.studentId ? describeChanges(row) : describeValues(row)}
-      trailing={belt && <MiniBelt belt={belt} stripes={row.stripes} />}
+      accessory={belt && <MiniBelt belt={belt} stripes={row.stripes} />}
       style={styles.row}
     />
   );

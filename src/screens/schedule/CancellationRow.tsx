@@ -35,7 +35,7 @@ export function CancellationRow({
     <ListRow
       title={dates}
       subtitle={classes}
-      trailing={
+      accessory={
         <PillButton
           label={t('schedule.cancellations.restore')}
           accessibilityLabel={t('schedule.cancellations.restoreLabel', {

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { Notice } from '../../components/feedback/Notice';
 import { FormTextField } from '../../components/inputs/FormTextField';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLayout } from '../../hooks/useLayout';
 import { SPACING } from '../../themes/metrics';
 import { getCheckInWindow } from '../../utils/slot-times';
 import { createOffsetSchemas, type SlotForm } from './slot-form';
@@ -19,6 +20,7 @@ export function CheckInWindowFields({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
+  const { hasLargeText } = useLayout();
   const [startTime, endTime, openBeforeMin, closeAfterStartMin] = useWatch({
     control,
     name: ['startTime', 'endTime', 'openBeforeMin', 'closeAfterStartMin'],
@@ -36,8 +38,8 @@ export function CheckInWindowFields({
 
   return (
     <>
-      <View style={styles.offsets}>
-        <View style={styles.offset}>
+      <View style={hasLargeText ? styles.column : styles.row}>
+        <View style={!hasLargeText && styles.half}>
           <FormTextField
             control={control}
             name="openBeforeMin"
@@ -47,7 +49,7 @@ export function CheckInWindowFields({
             selectTextOnFocus
           />
         </View>
-        <View style={styles.offset}>
+        <View style={!hasLargeText && styles.half}>
           <FormTextField
             control={control}
             name="closeAfterStartMin"
@@ -74,6 +76,7 @@ export function CheckInWindowFields({
 }
 
 const styles = StyleSheet.create({
-  offsets: { flexDirection: 'row', gap: SPACING.md },
-  offset: { flex: 1 },
+  row: { flexDirection: 'row', gap: SPACING.md },
+  column: { gap: SPACING.lg },
+  half: { flex: 1 },
 });

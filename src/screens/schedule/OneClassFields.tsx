@@ -53,7 +53,7 @@ export function OneClassFields({
               title={slot.title}
               subtitle={formatTimeRange(slot.startTime, slot.endTime)}
               isChecked={slot.id === field.value}
-              trailing={
+              accessory={
                 findCancellation(cancellations, slot.id, date.value) && (
                   <Badge
                     label={t('common.classCancelled')}

@@ -17,7 +17,7 @@ export function SlotRow({ entry, onPress }: SlotRowProps): ReactElement {
       title={entry.slot.title}
       titleColor={entry.status === 'cancelled' ? 'textMuted' : 'text'}
       subtitle={timeRange}
-      trailing={
+      accessory={
         statusText ? (
           <Badge
             label={statusText}

@@ -82,7 +82,11 @@ export function DayStrip({ day }: { day: AttendanceDayView }): ReactElement {
           onPress={() => setPickedDate(day.date)}
           style={styles.month}
         >
-          <Typography variant="bodyStrong" style={styles.monthLabel}>
+          <Typography
+            variant="bodyStrong"
+            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+            style={styles.monthLabel}
+          >
             {month}
           </Typography>
           <ChevronDown size={18} color={colors.textMuted} />

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MiniBelt } from '../../../components/belts/MiniBelt';
+import { RankAccessory } from '../../../components/belts/RankAccessory';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { Badge } from '../../../components/feedback/Badge';
 import { ListRow } from '../../../components/layout/ListRow';
@@ -82,32 +83,32 @@ export function CheckInRow({
       subtitle={`${time} · ${describeSource()}`}
       subtitleColor={entry.isPending ? 'warning' : 'textMuted'}
       style={styles.row}
-      trailing={
-        <>
-          <View style={styles.rank}>
-            {details && (
-              <MiniBelt belt={details.belt} stripes={details.student.stripes} />
-            )}
-            {dueAward && (
-              <Badge
-                isSmall
-                tone="accent"
-                label={t(`attendance.due.${dueAward}`)}
-              />
-            )}
-          </View>
-          {entry.isPending ? (
-            <View style={styles.pendingIcon}>
-              <CloudOff size={20} color={colors.warning} />
-            </View>
-          ) : (
-            <IconButton
-              label={t('attendance.remove.open', { name: studentName })}
-              icon={UserMinus}
-              onPress={() => onRemove({ checkInId: entry.id, studentName })}
+      accessory={
+        <RankAccessory>
+          {details && (
+            <MiniBelt belt={details.belt} stripes={details.student.stripes} />
+          )}
+          {dueAward && (
+            <Badge
+              isSmall
+              tone="accent"
+              label={t(`attendance.due.${dueAward}`)}
             />
           )}
-        </>
+        </RankAccessory>
+      }
+      trailing={
+        entry.isPending ? (
+          <View style={styles.pendingIcon}>
+            <CloudOff size={20} color={colors.warning} />
+          </View>
+        ) : (
+          <IconButton
+            label={t('attendance.remove.open', { name: studentName })}
+            icon={UserMinus}
+            onPress={() => onRemove({ checkInId: entry.id, studentName })}
+          />
+        )
       }
     />
   );
@@ -115,6 +116,5 @@ export function CheckInRow({
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.sm, paddingRight: SPACING.xs },
-  rank: { alignItems: 'flex-end', gap: 6 },
   pendingIcon: { width: MIN_TOUCH_TARGET, alignItems: 'center' },
 });

@@ -30,7 +30,7 @@ export function DevicesSection(): ReactElement {
   const [revokeDevice] = useRevokeDeviceMutation();
   const [deviceToRevoke, setDeviceToRevoke] = useState<Device | null>(null);
 
-  function renderTrailing(device: Device): ReactElement {
+  function renderAccessory(device: Device): ReactElement {
     return device.deviceId === ownDeviceId ? (
       <Badge label={t('settings.thisDevice')} tone="accent" isSmall />
     ) : (
@@ -58,7 +58,7 @@ export function DevicesSection(): ReactElement {
             subtitle={t('settings.devices.lastSeen', {
               dateTime: formatInstant(Date.parse(device.lastSeen)),
             })}
-            trailing={renderTrailing(device)}
+            accessory={renderAccessory(device)}
           />
         ))}
       </QueryRows>

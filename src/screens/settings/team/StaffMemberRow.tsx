@@ -45,7 +45,7 @@ export function StaffMemberRow({
     <ListRow
       title={name}
       subtitle={`${t(`access.roles.${role}`)} · ${email}`}
-      trailing={
+      accessory={
         isOwnAccount ? (
           <Badge label={t('settings.instructors.you')} tone="accent" isSmall />
         ) : (

@@ -2,11 +2,11 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { MiniBelt } from '../../../components/belts/MiniBelt';
+import { RankAccessory } from '../../../components/belts/RankAccessory';
 import { Badge } from '../../../components/feedback/Badge';
 import { ListRow } from '../../../components/layout/ListRow';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useProgressText } from '../../../hooks/useProgressText';
-import { SPACING } from '../../../themes/metrics';
 import {
   countDaysAbsent,
   type GymDay,
@@ -63,8 +63,8 @@ export const StudentRow = memo(function StudentRowContent({
           onSelect(student.id);
         }}
         style={styles.row}
-        trailing={
-          <View style={styles.trailing}>
+        accessory={
+          <RankAccessory>
             <View
               role="img"
               aria-label={formatRank(belt.name, student.stripes)}
@@ -87,7 +87,7 @@ export const StudentRow = memo(function StudentRowContent({
                 })}
               />
             )}
-          </View>
+          </RankAccessory>
         }
       />
     </View>
@@ -96,5 +96,4 @@ export const StudentRow = memo(function StudentRowContent({
 
 const styles = StyleSheet.create({
   row: { minHeight: 66 },
-  trailing: { alignItems: 'flex-end', gap: SPACING.xs + 2 },
 });

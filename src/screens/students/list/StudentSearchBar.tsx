@@ -27,7 +27,7 @@ export function StudentSearchBar({
   onChangeQuery,
 }: StudentSearchBarProps): ReactElement {
   const { t } = useTranslation();
-  const { gutter, isShort } = useLayout();
+  const { gutter, isShort, hasLargeText } = useLayout();
 
   function getFilterLabel(value: StudentFilter): string {
     const label = t(`students.filters.${value}`);
@@ -55,7 +55,8 @@ export function StudentSearchBar({
       </View>
       <View style={isShort && styles.half}>
         <ScrollView
-          horizontal
+          // Large chips wrap, because the last one would be off screen with no sign of it.
+          horizontal={isShort || !hasLargeText}
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingHorizontal: gutter }}

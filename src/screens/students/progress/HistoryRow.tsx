@@ -73,7 +73,7 @@ export function HistoryRow({
         date,
         staffName: award.awardedByName,
       }),
-      trailing: award.revertible && (
+      accessory: award.revertible && (
         <PillButton
           label={t('students.revert.action')}
           variant="secondary"
