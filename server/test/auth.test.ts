@@ -8,16 +8,13 @@ import {
   createUnconfiguredGym,
   login,
   PASSWORD,
+  refreshTokens,
   signIn,
 } from './support/test-gym.js';
 import { startTestServer } from './support/test-server.js';
 
 const DAY_MS = 86_400_000;
 const server = await startTestServer();
-
-function refresh(refreshToken: string) {
-  return createApiClient(server.url).post('/auth/refresh', { refreshToken });
-}
 
 describe('signing in', () => {
   it("returns the user and the user's gyms", async () => {
@@ -79,7 +76,7 @@ describe('tokens', () => {
 
   it('keeps the selected gym across a refresh', async () => {
     const { refreshToken, path } = await createUnconfiguredGym(server);
-    const { body } = await refresh(refreshToken);
+    const { body } = await refreshTokens(server, refreshToken);
     expect(
       (
         await createApiClient(server.url, body.accessToken).get(
@@ -91,37 +88,40 @@ describe('tokens', () => {
 
   it('accepts a refresh token again when the reply was lost', async () => {
     const { refreshToken } = await createUnconfiguredGym(server);
-    await refresh(refreshToken).expect(200);
-    expect((await refresh(refreshToken)).status).toBe(200);
+    await refreshTokens(server, refreshToken).expect(200);
+    expect((await refreshTokens(server, refreshToken)).status).toBe(200);
   });
 
   it("keeps the client's new token when a delayed copy of the request arrives", async () => {
     const { refreshToken } = await createUnconfiguredGym(server);
-    const { body } = await refresh(refreshToken);
-    await refresh(refreshToken);
-    expect((await refresh(body.refreshToken)).status).toBe(200);
+    const { body } = await refreshTokens(server, refreshToken);
+    await refreshTokens(server, refreshToken);
+    expect((await refreshTokens(server, body.refreshToken)).status).toBe(200);
   });
 
   it('refuses a refresh token once its successor was used', async () => {
     const { refreshToken } = await createUnconfiguredGym(server);
-    await refresh((await refresh(refreshToken)).body.refreshToken);
-    expect((await refresh(refreshToken).expect(401)).body.code).toBe(
-      'invalid_refresh_token',
+    await refreshTokens(
+      server,
+      (await refreshTokens(server, refreshToken)).body.refreshToken,
     );
+    expect(
+      (await refreshTokens(server, refreshToken).expect(401)).body.code,
+    ).toBe('invalid_refresh_token');
   });
 
   it('keeps a sign-in that is used every 89 days', async () => {
     const { refreshToken } = await createUnconfiguredGym(server);
     server.clock.advance(89 * DAY_MS);
-    const { body } = await refresh(refreshToken);
+    const { body } = await refreshTokens(server, refreshToken);
     server.clock.advance(89 * DAY_MS);
-    expect((await refresh(body.refreshToken)).status).toBe(200);
+    expect((await refreshTokens(server, body.refreshToken)).status).toBe(200);
   });
 
   it('ends a sign-in that was unused for 90 days', async () => {
     const { refreshToken } = await createUnconfiguredGym(server);
     server.clock.advance(90 * DAY_MS);
-    expect((await refresh(refreshToken)).status).toBe(401);
+    expect((await refreshTokens(server, refreshToken)).status).toBe(401);
   });
 
   it('deletes only expired sign-ins in the cleanup', async () => {
@@ -145,7 +145,7 @@ describe('tokens', () => {
     await api.post('/auth/logout').expect(204);
     expect([
       (await api.get(`${path}/snapshot`)).status,
-      (await refresh(refreshToken)).status,
+      (await refreshTokens(server, refreshToken)).status,
     ]).toEqual([401, 401]);
   });
 });
@@ -168,8 +168,8 @@ describe('changing the password', () => {
     const otherDevice = await signIn(server, email, gymId);
     await api.post('/auth/change-password', change);
     expect([
-      (await refresh(refreshToken)).status,
-      (await refresh(otherDevice.refreshToken)).status,
+      (await refreshTokens(server, refreshToken)).status,
+      (await refreshTokens(server, otherDevice.refreshToken)).status,
     ]).toEqual([200, 401]);
   });
 

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { runInLockOrder } from './support/row-locks.js';
 import {
   buildSlot,
   createEmail,
   createTestGym,
   login,
   PASSWORD,
+  refreshTokens,
   signIn,
 } from './support/test-gym.js';
 import { startTestServer } from './support/test-server.js';
@@ -142,6 +144,30 @@ describe('concurrent requests', () => {
       }),
     ]);
     expect(responses.filter(response => response.ok)).toHaveLength(1);
+  });
+
+  it("keeps a kiosk's newest token when a delayed refresh overlaps its own", async () => {
+    const { refreshToken: oldToken } = await createTestGym(server);
+    const currentToken = (await refreshTokens(server, oldToken)).body
+      .refreshToken;
+    const [response] = await runInLockOrder(
+      server.database.url,
+      'auth_sessions',
+      [
+        () => refreshTokens(server, currentToken),
+        () => refreshTokens(server, oldToken),
+      ],
+    );
+    expect(
+      (await refreshTokens(server, response?.body.refreshToken)).status,
+    ).toBe(200);
+  });
+
+  it('does not count right passwords that arrive together as failures', async () => {
+    const { email } = await createTestGym(server);
+    await repeat(9, () => login(server, email, 'wrong password'));
+    await repeat(10, () => login(server, email));
+    expect((await login(server, email)).status).toBe(200);
   });
 
   it('lets only 10 of many wrong passwords be checked', async () => {

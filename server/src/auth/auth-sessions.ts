@@ -93,7 +93,12 @@ export function rotateTokens(
         ),
       )
       .returning({ id: authSessions.id });
-    if (!authSession) {
+    // The update still matches a token that a concurrent refresh deleted while it waited for the row lock.
+    const tokenCount = await transaction.$count(
+      authTokens,
+      eq(authTokens.refreshTokenHash, tokenHash),
+    );
+    if (!authSession || tokenCount === 0) {
       throw new ApiError(
         'invalid_refresh_token',
         'refreshToken is unknown, superseded, revoked or expired',

@@ -31,24 +31,35 @@ export function createRateLimiters(pool: pg.Pool): RateLimiters {
   };
 }
 
-async function consumeAttempt(
-  limiter: RateLimiterPostgres,
-  key: string,
-): Promise<void> {
-  try {
-    await limiter.consume(key);
-  } catch (error) {
-    if (!(error instanceof RateLimiterRes)) {
-      throw error;
+interface Counter {
+  limiter: RateLimiterPostgres;
+  key: string;
+}
+
+async function refundAttempt(counters: Counter[]): Promise<void> {
+  await Promise.all(counters.map(({ limiter, key }) => limiter.reward(key)));
+}
+
+/** A refused attempt is refunded: its password was never checked, so it is no failure. */
+async function consumeAttempt(counters: Counter[]): Promise<void> {
+  for (const [index, { limiter, key }] of counters.entries()) {
+    try {
+      await limiter.consume(key);
+    } catch (error) {
+      if (!(error instanceof RateLimiterRes)) {
+        throw error;
+      }
+      await refundAttempt(counters.slice(0, index + 1));
+      const retryAfterSeconds = Math.max(
+        1,
+        Math.ceil(error.msBeforeNext / 1000),
+      );
+      throw new ApiError(
+        'rate_limited',
+        `too many failed attempts; retry in ${retryAfterSeconds} s`,
+        { details: { retryAfterSeconds } },
+      );
     }
-    const retryAfterSeconds = Math.max(1, Math.ceil(error.msBeforeNext / 1000));
-    throw new ApiError(
-      'rate_limited',
-      `too many failed attempts; retry in ${retryAfterSeconds} s`,
-      {
-        details: { retryAfterSeconds },
-      },
-    );
   }
 }
 
@@ -68,12 +79,10 @@ export async function verifyWithRateLimit(
       key: computeSha256(key),
     })),
   ];
-  for (const { limiter, key } of counters) {
-    await consumeAttempt(limiter, key);
-  }
+  await consumeAttempt(counters);
   const isValid = await verify();
   if (isValid) {
-    await Promise.all(counters.map(({ limiter, key }) => limiter.reward(key)));
+    await refundAttempt(counters);
   }
   return isValid;
 }

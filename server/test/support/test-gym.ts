@@ -61,6 +61,13 @@ export function login(
   return createApiClient(server.url).post('/auth/login', { email, password });
 }
 
+export function refreshTokens(
+  server: Pick<TestServer, 'url'>,
+  refreshToken: string,
+) {
+  return createApiClient(server.url).post('/auth/refresh', { refreshToken });
+}
+
 /** Signs in on a new device and selects the gym. */
 export async function signIn(
   server: Pick<TestServer, 'url'>,
