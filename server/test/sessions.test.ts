@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createTestGym, TODAY, type TestGym } from './support/test-gym.js';
+import {
+  createTestGym,
+  signIn,
+  TODAY,
+  type TestGym,
+} from './support/test-gym.js';
 import { START_TIME, startTestServer } from './support/test-server.js';
 
 const server = await startTestServer();
@@ -57,6 +62,30 @@ describe('the session list', () => {
     expect((await listSessions(gym)).sessions).toMatchObject([
       { title: 'Adults BJJ', startTime: '18:00' },
     ]);
+  });
+
+  it('lists a class that moved to another weekday like a newly added one', async () => {
+    server.clock.set('2026-06-01T12:00:00Z');
+    const gym = await createTestGym(server);
+    server.clock.set(START_TIME);
+    const { api } = await signIn(server, gym.email, gym.gymId);
+    await api.patch(`${gym.path}/slots/${gym.slot.id}`, { weekday: 2 });
+    expect(
+      (await listSessions({ ...gym, api }, 'from=2026-06-01')).sessions,
+    ).toMatchObject([{ date: '2026-12-29' }, { date: '2026-12-22' }]);
+  });
+
+  it('gains no session from a refused check-in', async () => {
+    const gym = await createTestGym(server);
+    const { id, studentId } = await gym.checkIn((await gym.addStudent()).id);
+    await gym.checkIn(
+      studentId,
+      { id, sessionId: `${gym.slot.id}_2027-01-03` },
+      409,
+    );
+    expect((await listSessions(gym, 'from=2027-01-03')).sessions).toMatchObject(
+      [{ date: TODAY }],
+    );
   });
 
   it('keeps the total when a student is deleted', async () => {

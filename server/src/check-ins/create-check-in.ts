@@ -34,27 +34,30 @@ export interface CheckInResult {
 /**
  * Returns no row when the id is taken, or when the gym has no such student or slot. Deleted students
  * and slots count, and the check-in window is not checked, so that a queued check-in always lands.
+ * The session's row may follow the check-in's, because foreign keys are checked at the statement's end.
  */
 export const INSERT_CHECK_IN_SQL = `
   with slot as (
     select * from class_slots
     where gym_id = $1 and id = $3 and exists (select from students where gym_id = $1 and id = $5)
+  ), new_check_in as (
+    insert into check_ins (
+      gym_id, id, slot_id, session_date, student_id, source, device_id, created_at, device_created_at, status
+    )
+    select $1, $2, $3, $4, $5, $6, $7, $8, $9,
+      case when exists (
+        select from check_ins
+        where gym_id = $1 and student_id = $5 and session_date = $4 and slot_id = $3 and status = 'active'
+      ) then 'duplicate' else 'active' end::check_in_status
+    from slot
+    on conflict (gym_id, id) do nothing
+    returning status
   ), new_session as (
     insert into class_sessions (gym_id, date, slot_id, title, start_time, end_time)
-    select $1, $4, $3, title, start_time, end_time from slot
+    select $1, $4, $3, title, start_time, end_time from slot, new_check_in
     on conflict do nothing
   )
-  insert into check_ins (
-    gym_id, id, slot_id, session_date, student_id, source, device_id, created_at, device_created_at, status
-  )
-  select $1, $2, $3, $4, $5, $6, $7, $8, $9,
-    case when exists (
-      select from check_ins
-      where gym_id = $1 and student_id = $5 and session_date = $4 and slot_id = $3 and status = 'active'
-    ) then 'duplicate' else 'active' end::check_in_status
-  from slot
-  on conflict (gym_id, id) do nothing
-  returning status`;
+  select status from new_check_in`;
 
 type InsertedRow = Pick<CheckInRow, 'status'>;
 

@@ -141,6 +141,7 @@ export const classSlots = pgTable(
     /** Null means until the class ends. */
     closeAfterStartMin: smallint(),
     createdAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+    weekdayChangedAt: timestamp(TIMESTAMP_OPTIONS),
     deletedAt: timestamp(TIMESTAMP_OPTIONS),
   },
   table => [

@@ -14,7 +14,7 @@ import {
 } from './session-queries.js';
 import type { Session, SessionList } from './session-schemas.js';
 
-/** A slot's sessions are listed from this long before it was added, so that staff can enter recent attendance. */
+/** A slot's sessions are listed from this long before it got its weekday, so that staff can enter recent attendance. */
 const BACKFILL_DAY_COUNT = 14;
 const DAYS_PER_WEEK = 7;
 
@@ -25,7 +25,7 @@ function listScheduledSessions(
 ): CountedSession[] {
   return slots.flatMap(slot => {
     const firstListedDate = addDays(
-      getLocalDate(slot.createdAt, timeZone),
+      getLocalDate(slot.weekdayChangedAt ?? slot.createdAt, timeZone),
       -BACKFILL_DAY_COUNT,
     );
     return listWeekdayDates(slot.weekday, from, to)

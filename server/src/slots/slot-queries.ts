@@ -116,8 +116,13 @@ export async function updateSlot(
   gymId: string,
   slotId: string,
   changes: SlotChanges,
+  now: Date,
 ): Promise<ClassSlot> {
-  const row = { ...(await getSlotRow(transaction, gymId, slotId)), ...changes };
+  const savedRow = await getSlotRow(transaction, gymId, slotId);
+  const row = { ...savedRow, ...changes };
+  if (row.weekday !== savedRow.weekday) {
+    row.weekdayChangedAt = now;
+  }
   await assertValidTimes(transaction, gymId, slotId, row);
   return convertToSlot(
     getOnlyRow(
@@ -143,7 +148,7 @@ export async function createSlot(
     ...newSlot,
   };
   if (await findSlotRowIncludingDeleted(transaction, gymId, id)) {
-    return updateSlot(transaction, gymId, id, fields);
+    return updateSlot(transaction, gymId, id, fields, now);
   }
   assertWithinLimit(
     'slots',

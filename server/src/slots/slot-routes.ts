@@ -59,7 +59,7 @@ export const slotRoutes = [
     reply: classSlotSchema,
     handle: ({ context, caller: { gymId }, params, body }) =>
       runGymTransaction(context.database, gymId, transaction =>
-        updateSlot(transaction, gymId, params.id, body),
+        updateSlot(transaction, gymId, params.id, body, context.getNow()),
       ),
   }),
   defineRoute({

@@ -1,0 +1,1 @@
+ALTER TABLE "class_slots" ADD COLUMN "weekday_changed_at" timestamp (3) with time zone;
