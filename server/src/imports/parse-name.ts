@@ -32,12 +32,12 @@ export function parseFullName(text: string): string {
   );
 }
 
-/** `firstName` may come from a "Name" column that already holds the last name. */
-export function joinName(firstName: string, lastName: string): string {
-  const fullName = parseFullName(firstName);
+/** A "Name" column beside a "Last Name" column holds either the first name or the full one. */
+export function appendLastName(name: string, lastName: string): string {
+  const fullName = parseFullName(name);
   return getNameKey(fullName).endsWith(` ${getNameKey(lastName)}`)
     ? fullName
-    : `${firstName} ${lastName}`.trim();
+    : `${name} ${lastName}`.trim();
 }
 
 /** False for a report's footer, and for an email address, a phone number or a date. */

@@ -33,7 +33,7 @@ const COLORS_BY_WORD = indexTerms([
   ['black', listTerms('black, negro, negra, preta, preto')],
 ]);
 const BELT_WORDS = new Set(listTerms('belt, cinturon, cinta, cinto, faixa'));
-const CONJUNCTIONS = new Set(listTerms('and, with, y, con, e, com'));
+const CONJUNCTIONS = new Set(listTerms('and, with, w, y, con, e, com'));
 const UNRANKED_KEYS = new Set(
   listTerms('unranked, none, no, no rank, sin, sin rango, sem, sem graduacao'),
 );

@@ -2,6 +2,8 @@ import { splitStripes } from './parse-rank.js';
 import { getTermKey, indexTerms, listTerms } from './text-keys.js';
 
 const PLACEHOLDER_PATTERN = /^([-–—]+|#?n\/?a|null)$/i;
+/** Narrower, because Na and Null are real names. */
+const NAME_PLACEHOLDER_PATTERN = /^([-–—]+|#?N\/A|n\/a|NULL|null)$/;
 /** Matches the separator of "1,234" and "1.234". "7.000" could be 7 or 7,000, so it stays and is refused. */
 const THOUSANDS_SEPARATOR_PATTERN = /(?<=^\d{1,3})[., ](?!000)(?=\d{3}(?!\d))/;
 /** A spreadsheet may format a whole number as "7.00" or "7,0". */
@@ -28,6 +30,10 @@ const ACTIVE_BY_STATUS = indexTerms([
 /** Exports write "-" or "N/A" where they have no value. */
 export function clearPlaceholder(text: string): string {
   return PLACEHOLDER_PATTERN.test(text) ? '' : text;
+}
+
+export function clearNamePlaceholder(text: string): string {
+  return NAME_PLACEHOLDER_PATTERN.test(text) ? '' : text;
 }
 
 /** Returns undefined when `text` is not a whole number. */

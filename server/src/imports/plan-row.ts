@@ -52,7 +52,7 @@ export function findNameDefect(record: RosterRecord): SkipReason | undefined {
   if (record.displayName === '') {
     return 'name_missing';
   }
-  return record.displayName.length > LIMITS.studentNameMaxLength
+  return [...record.displayName].length > LIMITS.studentNameMaxLength
     ? 'name_too_long'
     : undefined;
 }

@@ -3,13 +3,13 @@ import { type ColumnLayout, getCellText } from './column-layout.js';
 import type { TableRow } from './header-row.js';
 import type { ColumnRole } from './import-schemas.js';
 import {
+  appendLastName,
   capitalizeName,
   isPlausibleName,
   isSingleCase,
-  joinName,
   parseFullName,
 } from './parse-name.js';
-import { clearPlaceholder } from './parse-values.js';
+import { clearNamePlaceholder, clearPlaceholder } from './parse-values.js';
 import { sanitizeText } from './text-keys.js';
 
 /** The text of the columns that an import uses. Every other cell is dropped here. */
@@ -30,11 +30,33 @@ function hasExtraCells(row: TableRow, header: TableRow | undefined): boolean {
     .some(cell => cell.trim() !== '');
 }
 
+function getRoleText(
+  row: TableRow,
+  roles: ColumnRole[],
+  role: ColumnRole,
+): string {
+  return unescapeFormula(getCellText(row, roles.indexOf(role)));
+}
+
+function parseDisplayName(row: TableRow, roles: ColumnRole[]): string {
+  function getName(role: ColumnRole): string {
+    return clearNamePlaceholder(getRoleText(row, roles, role));
+  }
+
+  if (!roles.includes('lastName')) {
+    return parseFullName(
+      getName(roles.includes('name') ? 'name' : 'firstName'),
+    );
+  }
+  return roles.includes('name')
+    ? appendLastName(getName('name'), getName('lastName'))
+    : `${getName('firstName')} ${getName('lastName')}`.trim();
+}
+
 function createRecord(row: TableRow, layout: ColumnLayout): RosterRecord {
   const { header, roles } = layout;
   function getText(role: ColumnRole): string {
-    const text = getCellText(row, roles.indexOf(role));
-    return clearPlaceholder(unescapeFormula(text));
+    return clearPlaceholder(getRoleText(row, roles, role));
   }
 
   const nameRole = roles.includes('name') ? 'name' : 'firstName';
@@ -56,9 +78,7 @@ function createRecord(row: TableRow, layout: ColumnLayout): RosterRecord {
     return { ...record, displayName: unescapeFormula(name) };
   }
 
-  const displayName = roles.includes('lastName')
-    ? joinName(getText(nameRole), getText('lastName'))
-    : parseFullName(getText(nameRole));
+  const displayName = parseDisplayName(row, roles);
   const isRepeatedHeader =
     displayName !== '' && getText(nameRole) === getCellText(header, nameIndex);
   return isRepeatedHeader || !isPlausibleName(displayName)

@@ -18,6 +18,26 @@ it.each([
   expect(await previewNames(file)).toEqual(['Erin Walsh']);
 });
 
+it.each([
+  ['Li,Na', 'Li Na'],
+  ['Na,Kim', 'Na Kim'],
+  ['Chris,Null', 'Chris Null'],
+  ['José Luis,Luis', 'José Luis Luis'],
+  ['Kaká,N/A', 'Kaká'],
+  ['Kaká,-', 'Kaká'],
+  ['Kaká,NULL', 'Kaká'],
+])('reads the first and last name %s as %s', async (cells, expectedName) => {
+  expect(await previewNames(`First Name,Last Name\n${cells}`)).toEqual([
+    expectedName,
+  ]);
+});
+
+it('counts the length of a name in characters, as the API does', async () => {
+  const name = '𠮷'.repeat(40);
+
+  expect(await previewNames(`Name\n${name}`)).toEqual([name]);
+});
+
 it.each(['Belt', 'Rank', 'Ranks', 'Current Belt', 'Belt/Rank'])(
   'reads the rank from "%s"',
   async title => {

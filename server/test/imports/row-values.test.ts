@@ -16,6 +16,7 @@ it.each([
   ['Blue Belt - 2 stripes', blue, 2],
   ['Blue (3 stripes)', blue, 3],
   ['Blue, two stripes', blue, 2],
+  ['Blue Belt w/ 2 Stripes', blue, 2],
   ['4 stripe purple', purple, 4],
   ['Blue 2', blue, 2],
   ['Gray-White', greyWhite, 0],
