@@ -41,6 +41,18 @@ describe('create-owner', () => {
     });
   });
 
+  it('says to migrate a database that has no tables', async () => {
+    const database = await createTestDatabase();
+    onTestFinished(database.drop);
+    const { output } = await runCommand(
+      'create-owner',
+      database.url,
+      ['--email', createEmail(), '--name', 'Dana Reyes'],
+      PASSWORD,
+    );
+    expect(output).toContain('npm run migrate');
+  });
+
   it('refuses an email that has an account', async () => {
     const { email } = await createUnconfiguredGym(server);
     expect(await runCreateOwner(email)).toEqual({

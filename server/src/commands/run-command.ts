@@ -1,8 +1,17 @@
+import pg from 'pg';
 import { unwrapQueryError } from '../logger.js';
+
+const UNDEFINED_TABLE_SQLSTATE = '42P01';
 
 function describeFailure(error: unknown): string {
   if (error instanceof AggregateError) {
     return error.errors.map(describeFailure).join('; ');
+  }
+  if (
+    error instanceof pg.DatabaseError &&
+    error.code === UNDEFINED_TABLE_SQLSTATE
+  ) {
+    return `${error.message}; run "npm run migrate" first`;
   }
   return error instanceof Error ? error.message : String(error);
 }
