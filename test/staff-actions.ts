@@ -30,6 +30,10 @@ export async function pressButton(name: string | RegExp) {
   await tapElement(screen.getAllByRole('button', { name }).at(-1)!);
 }
 
+export async function chooseOption(name: string | RegExp) {
+  await tapElement(screen.getByRole('radio', { name }));
+}
+
 export async function fillField(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceAppTime();

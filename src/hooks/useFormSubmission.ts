@@ -12,6 +12,8 @@ export type RefusalMessages<Values extends FieldValues> = Partial<
 export interface FormSubmission {
   submit(): Promise<void>;
   isPending: boolean;
+  /** What `save` threw, unless `refusalMessages` has its code. Otherwise null. */
+  error: unknown;
   /** A failure that belongs to no field. */
   errorMessage: string | undefined;
 }
@@ -47,6 +49,7 @@ export function useFormSubmission<Values extends FieldValues, Output>(
   return {
     submit: () => action.run(),
     isPending: action.isPending,
+    error: action.error,
     errorMessage: form.formState.errors.root?.message ?? failureMessage,
   };
 }

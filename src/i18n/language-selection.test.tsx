@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { createTestAdapters } from '../../test/adapters';
-import { tapElement, tapTile } from '../../test/kiosk-actions';
+import { tapTile } from '../../test/kiosk-actions';
 import { ERIN, installFakeClock } from '../../test/kiosk-fixture';
 import { advanceAppTime, launchApp, renderApp } from '../../test/render-app';
 import {
+  chooseOption,
   createServerWithPin,
   openStaffTab,
   pressButton,
@@ -20,7 +21,7 @@ async function selectSpanishInSettings() {
   const app = await renderApp({ server: createServerWithPin() });
   await openStaffTab('Settings');
   await pressButton(/^Language/);
-  await tapElement(screen.getByRole('radio', { name: 'Español' }));
+  await chooseOption('Español');
   return app;
 }
 

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +48,7 @@ export function Dialog({
   const styles = useStyles();
   const { isShort } = useLayout();
   return (
-    <ModalFrame label={title} onRequestClose={onClose}>
+    <ModalFrame label={title} onRequestClose={isPending ? noop : onClose}>
       <View style={styles.dialog}>
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,8 @@ interface SheetProps {
   subtitle?: string;
   /** Asks before closing. */
   hasUnsavedChanges?: boolean;
+  /** Prevents closing, because a sent request cannot be discarded and its failure needs the form. */
+  isSaving?: boolean;
   /** The children bring their own list: the sheet takes its full height and does not scroll. */
   hasOwnList?: boolean;
   /** Stays in view above the scrolling content. */
@@ -34,6 +37,7 @@ export function Sheet({
   title,
   subtitle,
   hasUnsavedChanges = false,
+  isSaving = false,
   hasOwnList = false,
   banner,
   errorMessage,
@@ -57,7 +61,7 @@ export function Sheet({
     <ModalFrame
       label={title}
       isFullScreen={!isTablet}
-      onRequestClose={requestClose}
+      onRequestClose={isSaving ? noop : requestClose}
     >
       <View
         style={[
@@ -80,6 +84,7 @@ export function Sheet({
             label={t('common.close')}
             icon={X}
             variant="secondary"
+            disabled={isSaving}
             onPress={requestClose}
           />
         </View>

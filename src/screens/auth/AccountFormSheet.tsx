@@ -30,6 +30,7 @@ export function AccountFormSheet({
     <Sheet
       title={title}
       hasUnsavedChanges={isDirty}
+      isSaving={submission.isPending}
       errorMessage={submission.errorMessage}
       onClose={onClose}
       footer={

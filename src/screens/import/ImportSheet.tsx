@@ -1,4 +1,3 @@
-import noop from 'lodash/noop';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -87,21 +86,20 @@ export function ImportSheet({ onClose }: { onClose(): void }): ReactElement {
 
   const { step } = draft;
   const { problem } = draft.preview;
-  // A save cannot be called back, so the sheet stays until it has a result to show.
-  const isSaving = step === 'review' && flow.isPending;
   const rowCount = outcomes.added.length + outcomes.updated.length;
   return (
     <Sheet
       title={t(`imports.${step}.title`)}
       subtitle={draft.source.name}
-      hasUnsavedChanges={!isSaving && (step !== 'review' || rowCount > 0)}
+      hasUnsavedChanges={step !== 'review' || rowCount > 0}
+      isSaving={step === 'review' && flow.isPending}
       hasOwnList
       banner={
         problem && <Notice message={t(`imports.columns.problems.${problem}`)} />
       }
       errorMessage={errorMessage}
       footer={<DraftButtons step={step} outcomes={outcomes} flow={flow} />}
-      onClose={isSaving ? noop : onClose}
+      onClose={onClose}
     >
       <DraftStep draft={draft} outcomes={outcomes} flow={flow} />
     </Sheet>

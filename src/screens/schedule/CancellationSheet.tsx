@@ -67,6 +67,7 @@ export function CancellationSheet({
     <Sheet
       title={t('schedule.cancel.title')}
       hasUnsavedChanges={form.formState.isDirty}
+      isSaving={submission.isPending}
       errorMessage={submission.errorMessage}
       footer={
         <PillButton

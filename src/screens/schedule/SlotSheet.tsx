@@ -8,8 +8,8 @@ import { v4 as createUuid } from 'uuid';
 import { PillButton } from '../../components/buttons/PillButton';
 import { Sheet } from '../../components/dialogs/Sheet';
 import { FormTextField } from '../../components/inputs/FormTextField';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useToast } from '../../hooks/useToast';
 import { useGymId, useStoreSelector } from '../../redux/hooks';
 import { selectSlots } from '../../redux/selectors';
@@ -22,7 +22,6 @@ import {
   createSlotSchema,
   describeSlotFailure,
   getInitialSlotValues,
-  type SlotOutput,
   type SlotTarget,
 } from './slot-form';
 import { SlotActions } from './SlotActions';
@@ -57,38 +56,44 @@ export function SlotSheet({
     defaultValues: getInitialSlotValues(target, slots),
   });
 
-  const save = useAsyncAction(async ({ weekdays, ...fields }: SlotOutput) => {
-    if (slot) {
-      const updateSlotRequest = { ...fields, weekday: weekdays[0] };
-      await updateSlot({ gymId, id: slot.id, updateSlotRequest }).unwrap();
-      showToast(t('schedule.slot.saved'));
-    } else {
-      const newSlots = weekdays.map(weekday => ({
-        ...fields,
-        id: getSlotId(weekday),
-        weekday,
-      }));
-      await createSlots({
-        gymId,
-        createSlotsRequest: { slots: newSlots },
-      }).unwrap();
-      showToast(t('schedule.slot.added', { count: weekdays.length }));
-    }
-    onClose();
-  });
+  const submission = useFormSubmission(
+    form,
+    async ({ weekdays, ...fields }) => {
+      if (slot) {
+        const updateSlotRequest = { ...fields, weekday: weekdays[0] };
+        await updateSlot({ gymId, id: slot.id, updateSlotRequest }).unwrap();
+        showToast(t('schedule.slot.saved'));
+      } else {
+        const newSlots = weekdays.map(weekday => ({
+          ...fields,
+          id: getSlotId(weekday),
+          weekday,
+        }));
+        await createSlots({
+          gymId,
+          createSlotsRequest: { slots: newSlots },
+        }).unwrap();
+        showToast(t('schedule.slot.added', { count: weekdays.length }));
+      }
+      onClose();
+    },
+  );
 
   return (
     <Sheet
       title={t(slot ? 'schedule.slot.editTitle' : 'schedule.add')}
       hasUnsavedChanges={form.formState.isDirty}
+      isSaving={submission.isPending}
       errorMessage={
-        save.error ? describeSlotFailure(t, formatters, save.error) : undefined
+        submission.error
+          ? describeSlotFailure(t, formatters, submission.error)
+          : undefined
       }
       footer={
         <PillButton
           label={t('common.save')}
-          isLoading={save.isPending}
-          onPress={form.handleSubmit(values => save.run(values))}
+          isLoading={submission.isPending}
+          onPress={submission.submit}
         />
       }
       onClose={onClose}

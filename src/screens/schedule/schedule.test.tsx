@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCancellation } from '../../../test/builders';
-import { tapElement } from '../../../test/kiosk-actions';
 import { installFakeClock, listRequests } from '../../../test/kiosk-fixture';
 import { advanceAppTime, renderApp } from '../../../test/render-app';
 import {
+  chooseOption,
   createServerWithPin,
   fillField,
   openStaffTab,
@@ -161,8 +161,8 @@ describe('the cancellation form', () => {
   it('asks for the class again when the date moves to another weekday', async () => {
     await renderSchedule();
     await startCancellation();
-    await tapElement(screen.getByRole('radio', { name: 'One class' }));
-    await tapElement(screen.getByRole('radio', { name: /^Adults BJJ/ }));
+    await chooseOption('One class');
+    await chooseOption(/^Adults BJJ/);
     await pickValue('Date', '2027-01-12');
 
     await pressButton('Cancel this class');

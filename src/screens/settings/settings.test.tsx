@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { checkIn, tapElement } from '../../../test/kiosk-actions';
+import { checkIn } from '../../../test/kiosk-actions';
 import { ERIN, installFakeClock } from '../../../test/kiosk-fixture';
 import {
   advanceAppTime,
@@ -9,6 +9,7 @@ import {
 } from '../../../test/render-app';
 import { buildErrorReply } from '../../../test/server';
 import {
+  chooseOption,
   createServerWithPin,
   fillField,
   openStaffTab,
@@ -36,7 +37,7 @@ it("hides the owner's settings from an instructor", async () => {
 it('keeps the theme across a restart', async () => {
   const { adapters } = await renderSettings();
   await pressButton(/^Theme/);
-  await tapElement(screen.getByRole('radio', { name: 'Light' }));
+  await chooseOption('Light');
   await advanceAppTime(100);
 
   screen.unmount();
@@ -52,7 +53,7 @@ it('selects a language', async () => {
   await renderSettings();
   await pressButton(/^Language/);
 
-  await tapElement(screen.getByRole('radio', { name: 'Español' }));
+  await chooseOption('Español');
 
   expect(screen.getByRole('radio', { name: 'Español' })).toBeChecked();
 });

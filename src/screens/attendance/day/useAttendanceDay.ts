@@ -31,7 +31,7 @@ export interface AttendanceDayView {
   page: DayPage;
   /** Undefined until they have loaded. */
   sessions: SessionSummary[] | undefined;
-  /** The class that is open, or else the last one of the day that has started. */
+  /** The class that was open when `date` was shown, or else the last one that had started. */
   currentSession: SessionSummary | undefined;
   openSessionIds: string[];
   datesWithCheckIns: string[];
@@ -64,6 +64,7 @@ export function useAttendanceDay(): AttendanceDayView {
   const cancellations = useStoreSelector(selectCancellations);
   const snapshotSessions = useStoreSelector(selectSnapshotSessions);
   const [date, setDate] = useState(openClasses[0]?.date ?? today);
+  const [currentSessionId, setCurrentSessionId] = useState<string>();
 
   const latestDate =
     max([today, date, ...openClasses.map(openClass => openClass.date)]) ??
@@ -88,6 +89,14 @@ export function useAttendanceDay(): AttendanceDayView {
     ({ cancelled, startTime }) =>
       !cancelled && getGymInstantMs(date, startTime, timeZone) <= nowMs,
   );
+  const currentSession =
+    sessions?.find(({ id }) => id === currentSessionId) ??
+    sessions?.find(({ id }) => openSessionIds.includes(id)) ??
+    startedSessions?.at(-1);
+  // Kept once shown, so that the next class never replaces it under an open form.
+  if (currentSession && currentSession.id !== currentSessionId) {
+    setCurrentSessionId(currentSession.id);
+  }
 
   return {
     date,
@@ -95,9 +104,7 @@ export function useAttendanceDay(): AttendanceDayView {
     latestDate,
     page,
     sessions,
-    currentSession:
-      sessions?.find(({ id }) => openSessionIds.includes(id)) ??
-      startedSessions?.at(-1),
+    currentSession,
     openSessionIds,
     datesWithCheckIns: pageSessions
       .filter(session => session.checkInCount > 0)

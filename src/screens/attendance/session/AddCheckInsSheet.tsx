@@ -71,6 +71,7 @@ export function AddCheckInsSheet({
       subtitle={`${session.title} · ${formatDate(session.date, 'short')} · ${formatTime(session.startTime)}`}
       hasOwnList
       hasUnsavedChanges={hasSelection}
+      isSaving={save.isPending}
       errorMessage={errorMessage}
       onClose={onClose}
       footer={

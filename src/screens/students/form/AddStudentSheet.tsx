@@ -63,6 +63,7 @@ export function AddStudentSheet({
     <Sheet
       title={t('students.form.addTitle')}
       hasUnsavedChanges={form.formState.isDirty}
+      isSaving={isPending}
       errorMessage={errorMessage}
       onClose={onClose}
       footer={

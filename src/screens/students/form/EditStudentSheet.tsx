@@ -69,6 +69,7 @@ export function EditStudentSheet({
     <Sheet
       title={t('students.form.editTitle')}
       hasUnsavedChanges={form.formState.isDirty}
+      isSaving={isPending}
       errorMessage={errorMessage}
       onClose={onClose}
       footer={

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
 import { buildBelt, buildStudent, TEST_BELT_ID } from '../../../test/builders';
-import { checkIn, tapElement } from '../../../test/kiosk-actions';
+import { checkIn } from '../../../test/kiosk-actions';
 import { ERIN, installFakeClock } from '../../../test/kiosk-fixture';
 import { advanceAppTime, renderApp } from '../../../test/render-app';
 import {
@@ -9,6 +10,7 @@ import {
   type InMemoryServer,
 } from '../../../test/server';
 import {
+  chooseOption,
   createServerWithPin,
   fillField,
   openStaffTab,
@@ -49,10 +51,6 @@ function recordBodies(server: InMemoryServer, method: string, path: string) {
     return { status: 200, body };
   });
   return bodies;
-}
-
-async function chooseOption(name: string) {
-  await tapElement(screen.getByRole('radio', { name }));
 }
 
 describe('the list', () => {
@@ -135,6 +133,16 @@ describe('adding a student', () => {
     expect(bodies).toHaveLength(1);
   });
 
+  it('offers no discarding while the save is pending', async () => {
+    const { server } = await fillNewStudent();
+    server.switches.latencyMs = 1000;
+    await pressButton('Save');
+
+    await pressButton('Close');
+
+    expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+  });
+
   it('retries with the same id and input after a lost reply', async () => {
     const { server, bodies } = await fillNewStudent();
     server.switches.losesReply = () => bodies.length === 1;
@@ -187,6 +195,18 @@ describe('Progress', () => {
     await pressButton('Award belt');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Choose a belt');
+  });
+
+  it("keeps a pending award's dialog open on Android's back button", async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const server = await renderStudents();
+    server.switches.latencyMs = 1000;
+    await pressButton('Award stripe');
+    await pressButton('Award stripe');
+
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeOnTheScreen();
   });
 
   it('shows the current rank after an outdated award is refused', async () => {
