@@ -52,6 +52,8 @@ describe('gym setup', () => {
     ['staffPin', { staffPin: undefined }],
     ['staffPin', { staffPin: '12a4' }],
     ['timeZone', { timeZone: 'Mars/Olympus' }],
+    ['timeZone', { timeZone: 'BST' }],
+    ['timeZone', { timeZone: 'SystemV/AST4' }],
     ['defaultClassesPerStripe', { defaultClassesPerStripe: 201 }],
     ['belts.0.maxStripes', { belts: [buildBelt({ maxStripes: 5 })] }],
   ])('names an invalid %s', async (expectedField, overrides) => {
@@ -75,6 +77,26 @@ describe('gym setup', () => {
     ];
     await saveSetup(gym, { belts }).expect(200);
     expect((await gym.getSnapshot()).belts).toMatchObject(belts);
+  });
+
+  it('refuses to delete a belt that was added after the form opened', async () => {
+    const gym = await createTestGym(server);
+    await gym.api.post(`${gym.path}/belts`, buildBelt({ name: 'Purple' }));
+    const { body } = await saveSetup(gym, {
+      belts: gym.belts,
+      knownBeltIds: gym.belts.map(belt => belt.id),
+    }).expect(409);
+    expect(body.code).toBe('ladder_changed');
+  });
+
+  it('accepts the retry of a request that replaced a known belt', async () => {
+    const gym = await createTestGym(server);
+    const changes = {
+      belts: [gym.belts[0], buildBelt({ name: 'Yellow', order: 1 })],
+      knownBeltIds: gym.belts.map(belt => belt.id),
+    };
+    const { body } = await saveSetup(gym, changes).expect(200);
+    expect((await saveSetup(gym, changes)).body).toEqual(body);
   });
 
   it('saves nothing when a deleted belt has holders', async () => {

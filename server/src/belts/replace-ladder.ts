@@ -1,4 +1,5 @@
 import type { Executor } from '../db/database.js';
+import { ApiError } from '../http/api-error.js';
 import {
   createBelt,
   deleteBelt,
@@ -14,6 +15,12 @@ const OPTIONAL_FIELD_DEFAULTS = {
   classesBeforePromotion: null,
 };
 
+interface LadderEdit {
+  belts: (BeltFields & { id?: string })[];
+  /** When given, no other belt may be deleted. */
+  knownBeltIds: string[] | undefined;
+}
+
 /**
  * Makes the gym's ladder equal to `entries`. An entry with no id takes over a belt of the same name
  * that no other entry lists, so repeating a request keeps the same belts.
@@ -21,7 +28,7 @@ const OPTIONAL_FIELD_DEFAULTS = {
 export async function replaceLadder(
   transaction: Executor,
   gymId: string,
-  entries: (BeltFields & { id?: string })[],
+  { belts: entries, knownBeltIds }: LadderEdit,
   now: Date,
 ): Promise<Belt[]> {
   const ladder = await listBelts(transaction, gymId);
@@ -46,6 +53,12 @@ export async function replaceLadder(
   }
   // Deleting comes before creating, so that a full ladder can be replaced within the limit.
   for (const belt of unlistedBelts) {
+    if (knownBeltIds && !knownBeltIds.includes(belt.id)) {
+      throw new ApiError(
+        'ladder_changed',
+        `beltId ${belt.id} is in neither belts nor knownBeltIds`,
+      );
+    }
     await deleteBelt(transaction, gymId, belt.id, now);
   }
   for (const fields of newEntries) {

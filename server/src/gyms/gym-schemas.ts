@@ -26,13 +26,15 @@ const staffPinSchema = z
   .max(LIMITS.staffPinMaxLength)
   .regex(/^\d+$/, 'must be digits');
 
+/** Node also accepts offsets, abbreviations (to it, BST is Dhaka) and SystemV names, which devices do not. */
+const NON_IANA_ZONE_PATTERN = /^[^a-z]|^(?!UTC|GMT)[a-z]{3}$|^SystemV\//i;
+
 const timeZoneSchema = z
   .string()
   .max(LIMITS.timeZoneMaxLength)
-  // Newer Node versions also accept an offset such as +01:00, which devices do not.
   .refine(
-    name => /^[A-Za-z]/.test(name) && IANAZone.isValidZone(name),
-    'must be an IANA time zone',
+    name => IANAZone.isValidZone(name) && !NON_IANA_ZONE_PATTERN.test(name),
+    'must be an IANA time zone, such as Europe/London',
   );
 
 export const gymSchema = z
@@ -76,6 +78,13 @@ export const setupRequestSchema = z
         'must not repeat an id',
       )
       .describe('The whole ladder. Belts that are left out are deleted.'),
+    knownBeltIds: z
+      .array(idSchema)
+      .max(LIMITS.beltsPerGymMax)
+      .optional()
+      .describe(
+        'The belts that the edit started from. With it, a request that would delete any other belt gets 409.',
+      ),
   })
   .meta({ id: 'SetupRequest' });
 export type SetupRequest = z.output<typeof setupRequestSchema>;

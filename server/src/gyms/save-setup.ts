@@ -14,7 +14,7 @@ export async function saveSetup(
   setup: SetupRequest,
 ): Promise<SetupReply> {
   const { gymId } = caller;
-  const { staffPin, password, belts, ...gymFields } = setup;
+  const { staffPin, password, belts, knownBeltIds, ...gymFields } = setup;
   if (password !== undefined) {
     await confirmPassword(context, caller, password);
   }
@@ -35,7 +35,12 @@ export async function saveSetup(
     }
     return {
       gym: await updateGym(transaction, gymId, gymFields),
-      belts: await replaceLadder(transaction, gymId, belts, context.getNow()),
+      belts: await replaceLadder(
+        transaction,
+        gymId,
+        { belts, knownBeltIds },
+        context.getNow(),
+      ),
     };
   });
 }

@@ -21,6 +21,7 @@ const STATUS_BY_CODE = {
   slot_overlap: 409,
   belt_in_use: 409,
   belt_stripes_in_use: 409,
+  ladder_changed: 409,
   max_stripes_reached: 409,
   no_next_belt: 409,
   award_not_revertible: 409,

@@ -86,7 +86,10 @@ export async function createPopulatedGym(server: TestServer) {
     },
   };
   const valuesByOperation: Record<string, object> = {
-    saveSetup: { id: gym.belts[0].id },
+    saveSetup: {
+      id: gym.belts[0].id,
+      knownBeltIds: gym.belts.map(belt => belt.id),
+    },
     previewStudentImport: {
       sheetIndex: 0,
       headerRow: 1,

@@ -16,7 +16,8 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLayout } from '../../hooks/useLayout';
 import { createStyleHook } from '../../hooks/useTheme';
 import { useToast } from '../../hooks/useToast';
-import { useStoreSelector } from '../../redux/hooks';
+import { requestSync } from '../../redux/actions';
+import { useStoreDispatch, useStoreSelector } from '../../redux/hooks';
 import { selectBelts } from '../../redux/selectors';
 import { useSaveSetupMutation } from '../../services/api/staff-api.generated';
 import { SPACING } from '../../themes/metrics';
@@ -28,6 +29,7 @@ import {
   createSetupSchema,
   describeSetupFailure,
   getInitialSetupValues,
+  isLadderOutdated,
   type SetupOutput,
 } from './setup-form';
 import { TimeZoneField } from './TimeZoneField';
@@ -48,10 +50,13 @@ export function GymSetupForm({
   const { isTablet, isShort, gutter } = useLayout();
   const { localization } = useAdapters();
   const showToast = useToast();
+  const dispatch = useStoreDispatch();
   const savedBelts = useStoreSelector(selectBelts);
   const [saveSetup] = useSaveSetupMutation();
   // Fixed at mount: saving gives the gym a PIN before this screen closes.
   const [needsPin] = useState(gym.staffPinHash === null);
+  // Fixed at mount, like the form's values, so that saving cannot delete a belt added since.
+  const [knownBeltIds] = useState(savedBelts.map(belt => belt.id));
   const [isSaved, setIsSaved] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createSetupSchema(t, needsPin)),
@@ -75,6 +80,7 @@ export function GymSetupForm({
           ...gymFields,
           staffPin: newPin,
           belts: convertToSetupBelts(belts),
+          knownBeltIds,
         },
       }).unwrap();
       showToast(t('setup.saved'));
@@ -89,6 +95,13 @@ export function GymSetupForm({
       handleSaved();
     }
   }, [isSaved]);
+
+  // The owner is asked to open the screen again, so the snapshot must catch up.
+  useEffect(() => {
+    if (isLadderOutdated(save.error)) {
+      void dispatch(requestSync());
+    }
+  }, [dispatch, save.error]);
 
   const errorMessage = save.error
     ? describeSetupFailure(t, save.error)

@@ -13,6 +13,7 @@ import {
   listRequests,
 } from '../../../test/kiosk-fixture';
 import { renderApp } from '../../../test/render-app';
+import { buildErrorReply } from '../../../test/server';
 import {
   createServerWithPin,
   fillField,
@@ -50,9 +51,11 @@ async function renderGymAndBelts(students = [buildStudent()]) {
     buildBelt({ id: TEST_BELT_ID }),
     buildBelt({ name: 'Blue', order: 1 }),
   ];
-  await renderApp({ server: createServerWithPin({ belts, students }) });
+  const server = createServerWithPin({ belts, students });
+  await renderApp({ server });
   await openStaffTab('Settings');
   await pressButton(/^Gym and belts/);
+  return server;
 }
 
 async function fillGymDetails(pin = '2468', confirmation = pin) {
@@ -168,6 +171,23 @@ describe('a gym that has been saved', () => {
     await pressBack();
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('shows a belt from another device after a refused save', async () => {
+    const server = await renderGymAndBelts();
+    server.updateGym(record => {
+      record.belts.push(buildBelt({ name: 'Purple', order: 2 }));
+    });
+    server.registerRoute('PUT', '/gyms/{gymId}/setup', () =>
+      buildErrorReply(409, 'ladder_changed'),
+    );
+
+    await pressButton('Save');
+    expect(screen.getByText(/changed on another device/)).toBeOnTheScreen();
+    await pressButton('Back');
+    await pressButton(/^Gym and belts/);
+
+    expect(screen.getByText(/^Purple/)).toBeOnTheScreen();
   });
 
   it('goes back without a question when nothing changed', async () => {

@@ -87,6 +87,14 @@ export function getInitialSetupValues(
   };
 }
 
+/** True when another device deleted or added a belt after the form opened. */
+export function isLadderOutdated(error: unknown): boolean {
+  return (
+    hasFailureCode(error, 'unknown_belt') ||
+    hasFailureCode(error, 'ladder_changed')
+  );
+}
+
 /** The editor applies the holder rules too, so these refusals follow a change on another device. */
 export function describeSetupFailure(t: TFunction, error: unknown): string {
   if (hasFailureCode(error, 'belt_in_use')) {
@@ -101,8 +109,8 @@ export function describeSetupFailure(t: TFunction, error: unknown): string {
       count: Number(error.details?.studentCount),
     });
   }
-  if (hasFailureCode(error, 'unknown_belt')) {
-    return t('setup.errors.beltDeleted');
+  if (isLadderOutdated(error)) {
+    return t('setup.errors.ladderChanged');
   }
   if (hasFailureCode(error, 'wrong_password')) {
     return t('setup.errors.pinExists');
