@@ -2,7 +2,8 @@ import { DateTime } from 'luxon';
 
 // A calendar date is a yyyy-MM-dd string, which sorts and compares chronologically.
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
+export const DAYS_PER_WEEK = 7;
 
 export function getLocalDate(instant: Date, timeZone: string): string {
   return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat(

@@ -1,4 +1,5 @@
 import { and, eq, gt, isNull, lt, ne, sql } from 'drizzle-orm';
+import { DAY_MS } from '../calendar.js';
 import type { AppContext } from '../context.js';
 import { getOnlyRow, runTransaction, type Executor } from '../db/database.js';
 import { authSessions, authTokens, rateLimits, users } from '../db/schema.js';
@@ -7,7 +8,7 @@ import type { UserRow } from './accounts.js';
 import type { TokenPair } from './auth-schemas.js';
 import { computeSha256, generateToken } from './secrets.js';
 
-const IDLE_TIMEOUT_MS = 90 * 86_400_000;
+const IDLE_TIMEOUT_MS = 90 * DAY_MS;
 
 function getIdleCutoff(now: Date): Date {
   return new Date(now.getTime() - IDLE_TIMEOUT_MS);

@@ -38,7 +38,7 @@ async function updateCheckIn(
   return convertToCheckIn(getOnlyRow(rows));
 }
 
-/** The duplicates that may take the place of `row`. */
+/** The duplicates that may replace `row`. */
 function matchPromotableDuplicates(row: CheckInRow): SQL | undefined {
   return and(
     matchSessionCheckIns(row.gymId, {

@@ -1,6 +1,6 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Executor } from '../db/database.js';
-import { checkIns, classSessions } from '../db/schema.js';
+import { checkIns, classSessions, students } from '../db/schema.js';
 import { formatSessionId, type SessionKey } from '../sessions/session-id.js';
 import type { CheckIn } from './check-in-schemas.js';
 
@@ -11,6 +11,12 @@ export const CHECK_IN_SESSION_JOIN = and(
   eq(checkIns.gymId, classSessions.gymId),
   eq(checkIns.sessionDate, classSessions.date),
   eq(checkIns.slotId, classSessions.slotId),
+);
+
+/** The join condition between `check_ins` and `students`. */
+export const CHECK_IN_STUDENT_JOIN = and(
+  eq(checkIns.gymId, students.gymId),
+  eq(checkIns.studentId, students.id),
 );
 
 export function matchCheckIn(gymId: string, id: string): SQL | undefined {

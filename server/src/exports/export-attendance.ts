@@ -1,9 +1,13 @@
 import type { Readable } from 'node:stream';
 import { and, between, eq } from 'drizzle-orm';
+import type { StaffCaller } from '../auth/access.js';
 import { addDays } from '../calendar.js';
+import {
+  CHECK_IN_SESSION_JOIN,
+  CHECK_IN_STUDENT_JOIN,
+} from '../check-ins/check-in-queries.js';
 import type { Executor } from '../db/database.js';
 import { checkIns, classSessions, students } from '../db/schema.js';
-import type { GymRow } from '../gyms/gym-queries.js';
 import type { DateRange } from '../sessions/session-queries.js';
 import { studentNameSql } from '../students/student-queries.js';
 import { createCsvStream, type CsvRow } from './csv-stream.js';
@@ -45,7 +49,7 @@ async function findNextPage(
 
 async function listAttendanceRows(
   executor: Executor,
-  gym: GymRow,
+  caller: StaffCaller,
   { from, to }: DateRange,
 ): Promise<CsvRow[]> {
   const rows = await executor
@@ -60,24 +64,11 @@ async function listAttendanceRows(
       studentId: checkIns.studentId,
     })
     .from(checkIns)
-    .innerJoin(
-      classSessions,
-      and(
-        eq(classSessions.gymId, checkIns.gymId),
-        eq(classSessions.date, checkIns.sessionDate),
-        eq(classSessions.slotId, checkIns.slotId),
-      ),
-    )
-    .innerJoin(
-      students,
-      and(
-        eq(students.gymId, checkIns.gymId),
-        eq(students.id, checkIns.studentId),
-      ),
-    )
+    .innerJoin(classSessions, CHECK_IN_SESSION_JOIN)
+    .innerJoin(students, CHECK_IN_STUDENT_JOIN)
     .where(
       and(
-        eq(checkIns.gymId, gym.id),
+        eq(checkIns.gymId, caller.gymId),
         eq(checkIns.status, 'active'),
         between(checkIns.sessionDate, from, to),
       ),
@@ -91,7 +82,7 @@ async function listAttendanceRows(
     );
   // The Swedish format is `yyyy-MM-dd HH:mm`. Luxon takes several times as long for each row.
   const timeFormat = new Intl.DateTimeFormat('sv-SE', {
-    timeZone: gym.timeZone,
+    timeZone: caller.timeZone,
     dateStyle: 'short',
     timeStyle: 'short',
   });
@@ -110,15 +101,15 @@ async function listAttendanceRows(
 /** Holds one page in memory, and no database connection while it waits for the client. */
 export function exportAttendance(
   executor: Executor,
-  gym: GymRow,
+  caller: StaffCaller,
   range: DateRange,
 ): Readable {
   async function* generatePages(): AsyncGenerator<CsvRow[]> {
-    let page = await findNextPage(executor, gym.id, range);
+    let page = await findNextPage(executor, caller.gymId, range);
     while (page) {
-      yield await listAttendanceRows(executor, gym, page);
+      yield await listAttendanceRows(executor, caller, page);
       const from = addDays(page.to, 1);
-      page = await findNextPage(executor, gym.id, { from, to: range.to });
+      page = await findNextPage(executor, caller.gymId, { from, to: range.to });
     }
   }
   return createCsvStream(COLUMN_TITLES, generatePages());

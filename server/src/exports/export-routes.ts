@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { staffAccess } from '../auth/access.js';
 import { getLocalDate } from '../calendar.js';
 import { runTransaction } from '../db/database.js';
-import { getGym } from '../gyms/gym-queries.js';
 import { dateSchema } from '../http/field-schemas.js';
 import { csvFileSchema, defineRoute, type Route } from '../http/route.js';
 import { exportAttendance } from './export-attendance.js';
@@ -28,17 +27,14 @@ export const exportRoutes: Route[] = [
     access: staffAccess,
     input: {},
     reply: csvFileSchema,
-    handle: async ({ context, caller: { gymId } }) => {
-      const { timeZone } = await getGym(context.database, gymId);
-      return {
-        fileName: `students-${getLocalDate(context.getNow(), timeZone)}.csv`,
-        content: await runTransaction(
-          context.database,
-          transaction => exportStudents(transaction, gymId),
-          'consistentRead',
-        ),
-      };
-    },
+    handle: async ({ context, caller: { gymId, timeZone } }) => ({
+      fileName: `students-${getLocalDate(context.getNow(), timeZone)}.csv`,
+      content: await runTransaction(
+        context.database,
+        transaction => exportStudents(transaction, gymId),
+        'consistentRead',
+      ),
+    }),
   }),
   defineRoute({
     method: 'get',
@@ -49,13 +45,10 @@ export const exportRoutes: Route[] = [
     access: staffAccess,
     input: { query: exportRangeSchema },
     reply: csvFileSchema,
-    handle: async ({ context: { database }, caller, query }) => ({
-      fileName: `attendance-${query.from}-to-${query.to}.csv`,
-      content: exportAttendance(
-        database,
-        await getGym(database, caller.gymId),
-        query,
-      ),
-    }),
+    handle: ({ context: { database }, caller, query }) =>
+      Promise.resolve({
+        fileName: `attendance-${query.from}-to-${query.to}.csv`,
+        content: exportAttendance(database, caller, query),
+      }),
   }),
 ];

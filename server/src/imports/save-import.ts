@@ -1,20 +1,18 @@
 import { sql } from 'drizzle-orm';
 import type { StaffCaller } from '../auth/access.js';
-import { listBelts, requireBelt } from '../belts/belt-queries.js';
-import type { Belt } from '../belts/belt-schemas.js';
+import { listBelts } from '../belts/belt-queries.js';
 import type { Executor } from '../db/database.js';
-import {
-  assertWithinLimit,
-  createFieldError,
-  createNotFoundError,
-} from '../http/api-error.js';
+import { assertWithinLimit, createNotFoundError } from '../http/api-error.js';
 import { LIMITS } from '../limits.js';
 import {
   checkInsSinceAwardSql,
   listStudents,
 } from '../students/student-queries.js';
 import type { Student } from '../students/student-schemas.js';
-import { buildRankChange } from '../students/student-writes.js';
+import {
+  assertValidRank,
+  buildRankChange,
+} from '../students/student-writes.js';
 import type {
   ChangedField,
   ConfirmedRow,
@@ -28,20 +26,6 @@ interface StudentUpdate {
   row: ConfirmedRow;
   /** Confirmed by staff, and not yet saved. */
   fields: ChangedField[];
-}
-
-function assertValidRanks(belts: Belt[], rows: ConfirmedRow[]): void {
-  rows.forEach(({ beltId, stripes }, index) => {
-    const { maxStripes } = requireBelt(belts, beltId, `rows.${index}.beltId`);
-    if (stripes > maxStripes) {
-      const message = `must not exceed the belt's maxStripes of ${maxStripes}`;
-      throw createFieldError(
-        `rows.${index}.stripes`,
-        message,
-        'too_many_stripes',
-      );
-    }
-  });
 }
 
 /** Only the fields that the preview showed as changed, so a check-in or an award since then stands. */
@@ -135,7 +119,8 @@ export async function saveImport(
   now: Date,
 ): Promise<ImportResult> {
   const { gymId } = caller;
-  assertValidRanks(await listBelts(transaction, gymId), rows);
+  const ladder = await listBelts(transaction, gymId);
+  rows.forEach((row, index) => assertValidRank(ladder, row, `rows.${index}.`));
 
   const students = await listStudents(transaction, gymId);
   const additions = findUnsavedAdditions(students, rows);

@@ -1,6 +1,11 @@
 import { and, eq, lt, max } from 'drizzle-orm';
 import type { StaffCaller } from '../auth/access.js';
-import { addDays, getLocalDate, listWeekdayDates } from '../calendar.js';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getLocalDate,
+  listWeekdayDates,
+} from '../calendar.js';
 import { listCancellations } from '../cancellations/cancellation-queries.js';
 import type { Cancellation } from '../cancellations/cancellation-schemas.js';
 import { getOnlyRow, type Executor } from '../db/database.js';
@@ -16,7 +21,6 @@ import type { Session, SessionList } from './session-schemas.js';
 
 /** A slot's sessions are listed from this long before it got its weekday, so that staff can enter recent attendance. */
 const BACKFILL_DAY_COUNT = 14;
-const DAYS_PER_WEEK = 7;
 
 function listScheduledSessions(
   slots: SlotRow[],

@@ -1,5 +1,6 @@
 import { and, between, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import {
+  CHECK_IN_STUDENT_JOIN,
   convertToCheckIn,
   matchSessionCheckIns,
 } from '../check-ins/check-in-queries.js';
@@ -99,13 +100,7 @@ export async function listSessionCheckIns(
       deviceName: devices.name,
     })
     .from(checkIns)
-    .innerJoin(
-      students,
-      and(
-        eq(students.gymId, checkIns.gymId),
-        eq(students.id, checkIns.studentId),
-      ),
-    )
+    .innerJoin(students, CHECK_IN_STUDENT_JOIN)
     .leftJoin(
       devices,
       and(

@@ -30,7 +30,6 @@ const sessionSummarySchema = z
     cancelled: z.boolean(),
   })
   .meta({ id: 'SessionSummary' });
-export type SessionSummary = z.output<typeof sessionSummarySchema>;
 
 export const sessionListSchema = z
   .object({

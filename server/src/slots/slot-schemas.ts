@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DAYS_PER_WEEK } from '../calendar.js';
 import {
   clientIdSchema,
   createTextSchema,
@@ -8,7 +9,6 @@ import {
 } from '../http/field-schemas.js';
 import { LIMITS } from '../limits.js';
 
-const DAYS_PER_WEEK = 7;
 const timeSchema = z
   .string()
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be HH:mm');

@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { StaffCaller } from '../auth/access.js';
 import { listBelts, requireBelt } from '../belts/belt-queries.js';
+import type { Belt } from '../belts/belt-schemas.js';
 import { getOnlyRow, type Executor } from '../db/database.js';
 import { rankChanges, students } from '../db/schema.js';
 import {
@@ -42,19 +43,20 @@ export function buildRankChange(
   };
 }
 
-async function assertValidRank(
-  transaction: Executor,
-  gymId: string,
+/** `fieldPrefix` is the path of `rank` in the request, such as `rows.3.`. */
+export function assertValidRank(
+  ladder: Belt[],
   rank: Rank,
-): Promise<void> {
+  fieldPrefix = '',
+): void {
   const { maxStripes } = requireBelt(
-    await listBelts(transaction, gymId),
+    ladder,
     rank.beltId,
-    'beltId',
+    `${fieldPrefix}beltId`,
   );
   if (rank.stripes > maxStripes) {
     throw createFieldError(
-      'stripes',
+      `${fieldPrefix}stripes`,
       `must not exceed the belt's maxStripes of ${maxStripes}`,
       'too_many_stripes',
     );
@@ -76,7 +78,7 @@ export async function updateStudent(
     stripes: changes.stripes ?? student.stripes,
   };
   if (rank.beltId !== student.beltId || rank.stripes !== student.stripes) {
-    await assertValidRank(transaction, gymId, rank);
+    assertValidRank(await listBelts(transaction, gymId), rank);
     await transaction.insert(rankChanges).values({
       ...buildRankChange(caller, student, rank, now),
       kind: 'correction',
@@ -110,7 +112,7 @@ export async function createStudent(
   ) {
     return updateStudent(transaction, caller, id, fields, now);
   }
-  await assertValidRank(transaction, gymId, fields);
+  assertValidRank(await listBelts(transaction, gymId), fields);
   assertWithinLimit(
     'students',
     (await transaction.$count(students, matchStudents(gymId))) + 1,
