@@ -13,6 +13,14 @@ it.each([
 });
 
 it.each([
+  ['18:00', '19:00', '6:00–7:00 PM'],
+  ['11:00', '12:30', '11:00 AM–12:30 PM'],
+  ['23:00', '00:30', '11:00 PM–12:30 AM'],
+])('writes %s to %s as %s', (startTime, endTime, expectedText) => {
+  expect(formatters.formatTimeRange(startTime, endTime)).toBe(expectedText);
+});
+
+it.each([
   ['2027-01-11', 'Today'],
   ['2027-01-10', 'Yesterday'],
   ['2027-01-09', 'Sat 9 Jan'],

@@ -38,6 +38,7 @@ export interface Formatters {
   languageTag: string;
   uses24HourClock: boolean;
   formatTime(time: string): string;
+  /** "18:00–19:00", "6:00–7:00 PM" or "11:00 AM–12:30 PM" */
   formatTimeRange(startTime: string, endTime: string): string;
   formatDate(date: string, format: DateFormat): string;
   /** "Today", "Yesterday", or the date, with its year when that is not the current one. */
@@ -50,6 +51,16 @@ export interface Formatters {
   formatBeltName(name: string): string;
   /** "Blue belt · 2 stripes" */
   formatRank(beltName: string, stripes: number): string;
+}
+
+function isBeforeNoon(time: string): boolean {
+  return time < '12:00';
+}
+
+/** "18:30" gives "6:30". */
+function convertTo12Hour(time: string): string {
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)}`;
 }
 
 export function createFormatters(
@@ -73,10 +84,18 @@ export function createFormatters(
     if (uses24HourClock) {
       return time;
     }
-    const hour = Number(time.slice(0, 2));
-    return t(hour < 12 ? 'common.timeAm' : 'common.timePm', {
-      time: `${hour % 12 || 12}${time.slice(2)}`,
+    return t(isBeforeNoon(time) ? 'common.timeAm' : 'common.timePm', {
+      time: convertTo12Hour(time),
     });
+  }
+
+  function formatTimeRange(startTime: string, endTime: string): string {
+    const sharesSuffix =
+      !uses24HourClock && isBeforeNoon(startTime) === isBeforeNoon(endTime);
+    const startText = sharesSuffix
+      ? convertTo12Hour(startTime)
+      : formatTime(startTime);
+    return `${startText}–${formatTime(endTime)}`;
   }
 
   function formatDate(date: string, format: DateFormat): string {
@@ -113,8 +132,7 @@ export function createFormatters(
     formatDate,
     formatRelativeDate,
     formatBeltName,
-    formatTimeRange: (startTime, endTime) =>
-      `${formatTime(startTime)}–${formatTime(endTime)}`,
+    formatTimeRange,
     formatWeekday: (weekday, length) =>
       formatDate(addDays(ANY_SUNDAY, weekday), `${length}Weekday`),
     formatNumber: value => getNumberFormatter().format(value),

@@ -111,7 +111,7 @@ describe('the class header', () => {
     };
     await renderApp({ adapterOverrides: { localization } });
 
-    expect(screen.getByText('6:00 PM–7:00 PM')).toBeOnTheScreen();
+    expect(screen.getByText('6:00–7:00 PM')).toBeOnTheScreen();
   });
 
   it('opens a class that was added elsewhere, with no touch', async () => {
