@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { SplitLayoutProvider } from '../components/providers/SplitLayoutProvider';
 import { useLayout } from '../hooks/useLayout';
 import { useStoreSelector } from '../redux/hooks';
-import { selectSlots } from '../redux/selectors';
+import { selectAccount, selectSlots } from '../redux/selectors';
 import { AttendanceTab } from '../screens/attendance/AttendanceTab';
 import { ScheduleTab } from '../screens/schedule/ScheduleTab';
 import { SettingsTab } from '../screens/settings/SettingsTab';
@@ -28,6 +28,7 @@ function renderBottomBar(props: BottomTabBarProps): ReactElement {
 export function StaffTabsNavigator(): ReactElement {
   const { isTablet } = useLayout();
   const hasSchedule = useStoreSelector(state => selectSlots(state).length > 0);
+  const role = useStoreSelector(state => selectAccount(state)?.role);
   return (
     <SplitLayoutProvider>
       <Tabs.Navigator
@@ -43,7 +44,12 @@ export function StaffTabsNavigator(): ReactElement {
         <Tabs.Screen name="AttendanceTab" component={AttendanceTab} />
         <Tabs.Screen name="StudentsTab" component={StudentsTab} />
         <Tabs.Screen name="ScheduleTab" component={ScheduleTab} />
-        <Tabs.Screen name="SettingsTab" component={SettingsTab} />
+        <Tabs.Screen
+          name="SettingsTab"
+          component={SettingsTab}
+          // A new key closes an owner's section when an instructor signs the device in again.
+          navigationKey={role}
+        />
       </Tabs.Navigator>
     </SplitLayoutProvider>
   );

@@ -6,8 +6,6 @@ import { useState, type ReactElement } from 'react';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { SplitPane } from '../../components/layout/SplitPane';
 import { useIsSplitLayout } from '../../hooks/useSplitLayout';
-import { useStoreSelector } from '../../redux/hooks';
-import { selectAccount } from '../../redux/selectors';
 import { SettingsMenu } from './SettingsMenu';
 import { SettingsPane, type SettingsSection } from './SettingsPane';
 
@@ -66,10 +64,8 @@ function SplitScreen(): ReactElement {
 
 export function SettingsTab(): ReactElement {
   const isSplit = useIsSplitLayout();
-  const role = useStoreSelector(state => selectAccount(state)?.role);
   if (isSplit) {
-    // The key closes an owner's section when an instructor signs the device in again.
-    return <SplitScreen key={role} />;
+    return <SplitScreen />;
   }
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { checkIn } from '../../../test/kiosk-actions';
+import { checkIn, tapElement } from '../../../test/kiosk-actions';
 import { ERIN, installFakeClock } from '../../../test/kiosk-fixture';
 import {
   advanceAppTime,
@@ -15,7 +15,9 @@ import {
   openStaffTab,
   pressButton,
   STAFF_PIN,
+  submitSignIn,
 } from '../../../test/staff-actions';
+import { ACTIVE_REFRESH_INTERVAL_MS } from '../../constants/sync';
 
 installFakeClock();
 
@@ -32,6 +34,25 @@ it("hides the owner's settings from an instructor", async () => {
   expect(
     screen.queryAllByText(/^(Gym and belts|Staff PIN|Instructors|Devices)$/),
   ).toEqual([]);
+});
+
+it("closes an owner's section when an instructor signs in again", async () => {
+  const { server } = await renderSettings();
+  const instructor = server.addAccount({
+    email: 'instructor@example.com',
+    password: 'an instructor password',
+    rolesByGymId: { [server.gymId]: 'instructor' },
+  });
+  await pressButton('Instructors');
+  server.expireSessions();
+  await advanceAppTime(ACTIVE_REFRESH_INTERVAL_MS);
+  await tapElement(screen.getByRole('tab', { name: 'Schedule' }));
+  await pressButton('Sign in');
+  await submitSignIn(instructor);
+
+  await tapElement(screen.getByRole('tab', { name: 'Settings' }));
+
+  expect(screen.queryByText('Instructors')).toBeNull();
 });
 
 it('keeps the theme across a restart', async () => {
