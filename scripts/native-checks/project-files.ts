@@ -1,10 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { version } from '../../package.json';
+import { LANGUAGES } from '../../src/i18n/languages';
 import { PROJECT_DIRECTORY } from '../react-native-cli';
 
 export const APP_VERSION = version;
-export const LANGUAGE_TAGS = ['en', 'es', 'pt-BR'];
+export const LANGUAGE_TAGS = LANGUAGES.map(language => language.tag);
 export const FONT_DIRECTORY = 'src/assets/fonts';
 
 /** `filePath` is absolute, or relative to the project directory. */

@@ -85,9 +85,7 @@ describe('a check-in', () => {
     await advanceTime(60_000);
 
     expect([...observedStates]).toEqual(['true 8']);
-    expect(kiosk.adapters.storage.queue.getAllKeys()).toEqual([
-      'schemaVersion',
-    ]);
+    expect(kiosk.adapters.storage.queue.getAllKeys()).toEqual([]);
   });
 
   it('keeps its tick when a snapshot from before it arrives after the acknowledgement', async () => {

@@ -87,9 +87,7 @@ describe('a refused check-in', () => {
     kiosk.dispatch(undoCheckIn(checkInId));
     await advanceTime();
 
-    expect(kiosk.adapters.storage.queue.getAllKeys()).toEqual([
-      'schemaVersion',
-    ]);
+    expect(kiosk.adapters.storage.queue.getAllKeys()).toEqual([]);
   });
 });
 

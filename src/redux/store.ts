@@ -3,7 +3,6 @@ import { type Persistor, persistStore } from 'redux-persist';
 import type { Adapters, Unsubscribe } from '../adapters/types';
 import { baseApi } from '../services/api/base-api';
 import { reportError } from '../services/report-error';
-import { writeSchemaVersions } from '../services/storage-schema';
 import { createRootReducer } from './root-reducer';
 import { createRuntimeContext } from './runtime-context';
 import { restoreSession } from './thunks/auth-thunks';
@@ -19,8 +18,6 @@ export interface Runtime {
 
 /** Restores the cache, the queue and the session from the device. Nothing is sent before `start`. */
 export function createRuntime(adapters: Adapters): Runtime {
-  writeSchemaVersions(adapters.storage);
-
   const context = createRuntimeContext({
     adapters,
     getStore: () => store,

@@ -95,7 +95,7 @@ function assertDeviceMatchesServer(
       "a device's check-in count differs from the server's",
     );
   }
-  assert.deepEqual([...device.queueStore.getAllKeys()], ['schemaVersion']);
+  assert.deepEqual([...device.queueStore.getAllKeys()], []);
 }
 
 /** Holds after the last sync. */

@@ -134,7 +134,7 @@ async function applyAction(run: Run, action: Action) {
 }
 
 /** Repairs the network and signs in where the kiosk asks for it. Nothing else prompts the devices. */
-async function recover({ clock, devices }: Run) {
+async function recoverDevices({ clock, devices }: Run) {
   devices.forEach(device => device.setNetwork('healthy'));
   await clock.tickAsync(IDLE_REFRESH_INTERVAL_MS);
   devices.forEach(signInIfRequired);
@@ -186,7 +186,7 @@ async function runActions(
       await clock.tickAsync(0);
       assertLocalConsistency(run);
     }
-    await recover(run);
+    await recoverDevices(run);
     assertConvergence(run);
   } finally {
     run.devices.forEach(device => device.kill());

@@ -91,7 +91,7 @@ function logIn(state: ServerState, request: RouteRequest) {
   return { status: 200, body: { ...issueTokens(session), user, gyms } };
 }
 
-function refresh(state: ServerState, request: RouteRequest) {
+function refreshTokens(state: ServerState, request: RouteRequest) {
   const { refreshToken } = parseBody(refreshSchema, request.body);
   const session = [...state.sessions].find(
     candidate =>
@@ -136,7 +136,7 @@ function logOut(state: ServerState, request: RouteRequest) {
 export function createAuthRoutes(state: ServerState): Route[] {
   const handlers = {
     '/auth/login': logIn,
-    '/auth/refresh': refresh,
+    '/auth/refresh': refreshTokens,
     '/auth/select-gym': selectGym,
     '/auth/logout': logOut,
   };

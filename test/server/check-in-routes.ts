@@ -21,7 +21,7 @@ const undoSchema = z.object({
   sentAt: timestampSchema.optional(),
 });
 
-function toServerTime(
+function convertToServerTime(
   deviceTime: string,
   sentAt: string | undefined,
   nowMs: number,
@@ -96,7 +96,7 @@ export function createCheckIn(
 
   const row = insertCheckIn(record, {
     ...fields,
-    createdAt: toServerTime(createdAt, sentAt, nowMs),
+    createdAt: convertToServerTime(createdAt, sentAt, nowMs),
     deviceCreatedAt: createdAt,
   });
   if (row.status === 'duplicate') {
@@ -132,7 +132,7 @@ export function undoCheckIn(
     earliestDuplicate.status = 'active';
   }
   row.status = 'undone';
-  row.undoneAt = toServerTime(undoneAt, sentAt, nowMs);
+  row.undoneAt = convertToServerTime(undoneAt, sentAt, nowMs);
   record.revision += 1;
   return buildReply(200, record, row);
 }

@@ -37,7 +37,9 @@ export function createNetworkSwitches(): NetworkSwitches {
   };
 }
 
-function toServerRequest(config: InternalAxiosRequestConfig): ServerRequest {
+function convertToServerRequest(
+  config: InternalAxiosRequestConfig,
+): ServerRequest {
   const headers = Object.entries(config.headers.toJSON(true)).map(
     ([name, value]) => [name.toLowerCase(), String(value)],
   );
@@ -54,7 +56,7 @@ function toServerRequest(config: InternalAxiosRequestConfig): ServerRequest {
   };
 }
 
-function wait(durationMs: number) {
+function waitForDuration(durationMs: number) {
   return new Promise<void>(resolve => setTimeout(resolve, durationMs));
 }
 
@@ -64,12 +66,12 @@ export function createTransport(
   switches: NetworkSwitches,
 ): AxiosAdapter {
   return async config => {
-    const networkError = () =>
+    const createNetworkError = () =>
       new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     if (switches.isOffline) {
-      throw networkError();
+      throw createNetworkError();
     }
-    const request = toServerRequest(config);
+    const request = convertToServerRequest(config);
     const { status, headers, text } = serializeReply(
       switches.hasCaptivePortal
         ? CAPTIVE_PORTAL_REPLY
@@ -80,10 +82,10 @@ export function createTransport(
     const { latencyMs } = switches;
     const timeoutMs = config.timeout || Infinity;
     if (latencyMs > 0) {
-      await wait(Math.min(latencyMs, timeoutMs));
+      await waitForDuration(Math.min(latencyMs, timeoutMs));
     }
     if (isReplyLost || latencyMs >= timeoutMs) {
-      throw networkError();
+      throw createNetworkError();
     }
     const data =
       config.responseType === 'arraybuffer'

@@ -1,4 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { CLOCK_WARNING_OFFSET_MS } from '../../constants/sync';
 import {
   isPending,
   isSetAside,
@@ -41,6 +42,11 @@ export function selectUnreadableEntryCount(state: StoreState): number {
 
 export function selectIsOffline(state: StoreState): boolean {
   return !state.sync.isLinkUp || !state.sync.isServerReachable;
+}
+
+/** The device clock is far enough from the server's to tell staff. */
+export function selectIsClockWrong(state: StoreState): boolean {
+  return Math.abs(state.sync.clockOffsetMs) > CLOCK_WARNING_OFFSET_MS;
 }
 
 export const selectSyncStatus = createSelector(

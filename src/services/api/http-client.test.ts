@@ -6,7 +6,7 @@ import {
 } from '../../../test/server';
 import { type ApiRequest, createHttpClient } from './http-client';
 
-function send(
+function sendRequest(
   request: ApiRequest,
   handleRequest: (request: ServerRequest) => ServerReply,
 ) {
@@ -23,7 +23,7 @@ function send(
 it('sends bytes unchanged as application/octet-stream', async () => {
   const body = Uint8Array.of(0xff, 0xfe, 0x4a, 0x00).buffer;
 
-  const reply = await send(
+  const reply = await sendRequest(
     { method: 'POST', url: '/upload', body },
     request => ({
       status: 200,
@@ -46,7 +46,7 @@ describe('a CSV download', () => {
   it('keeps its bytes, byte order mark included', async () => {
     const csv = '\ufeffName\r\nJosé\r\n';
 
-    const reply = await send(request, () => ({
+    const reply = await sendRequest(request, () => ({
       status: 200,
       headers: { 'content-type': 'text/csv; charset=utf-8' },
       body: csv,
@@ -57,7 +57,7 @@ describe('a CSV download', () => {
 
   it("rejects with the API's code when it is refused", async () => {
     await expect(
-      send(request, () => buildErrorReply(400, 'invalid_input')),
+      sendRequest(request, () => buildErrorReply(400, 'invalid_input')),
     ).rejects.toMatchObject({
       kind: 'refused',
       code: 'invalid_input',
@@ -66,7 +66,7 @@ describe('a CSV download', () => {
 
   it("does not return a captive portal's page as the file", async () => {
     await expect(
-      send(request, () => ({
+      sendRequest(request, () => ({
         status: 200,
         headers: { 'content-type': 'text/html' },
         body: '<html>',

@@ -10,12 +10,12 @@ import { PillButton } from '../../../components/buttons/PillButton';
 import { Notice } from '../../../components/feedback/Notice';
 import { RowGroup } from '../../../components/layout/Card';
 import { ListRow } from '../../../components/layout/ListRow';
-import { CLOCK_WARNING_OFFSET_MS } from '../../../constants/sync';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useInstantFormatter } from '../../../hooks/useInstantFormatter';
 import { requestSync } from '../../../redux/actions';
 import { useStoreDispatch, useStoreSelector } from '../../../redux/hooks';
 import {
+  selectIsClockWrong,
   selectIsSignInRequired,
   selectSyncStatus,
   selectUnreadableEntryCount,
@@ -52,6 +52,7 @@ export function SyncSection(): ReactElement {
   const health = useSyncHealth();
   const { pendingOperationCount, snapshotConfirmedAt, clockOffsetMs } =
     useStoreSelector(selectSyncStatus);
+  const isClockWrong = useStoreSelector(selectIsClockWrong);
   const unreadableCount = useStoreSelector(selectUnreadableEntryCount);
 
   return (
@@ -64,7 +65,7 @@ export function SyncSection(): ReactElement {
       >
         <SyncButton />
       </StatusCard>
-      {Math.abs(clockOffsetMs) > CLOCK_WARNING_OFFSET_MS && (
+      {isClockWrong && (
         <Notice
           icon={Clock}
           message={t('settings.sync.clockNotice', {

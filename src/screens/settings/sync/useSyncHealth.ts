@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { CLOCK_WARNING_OFFSET_MS } from '../../../constants/sync';
 import { useStoreSelector } from '../../../redux/hooks';
 import {
+  selectIsClockWrong,
   selectIsSignInRequired,
   selectSetAsideOperations,
   selectSyncStatus,
@@ -16,8 +16,9 @@ export interface SyncHealth {
 /** The state of syncing in one line, which names the most serious problem. */
 export function useSyncHealth(): SyncHealth {
   const { t } = useTranslation();
-  const { isOffline, pendingOperationCount, clockOffsetMs } =
+  const { isOffline, pendingOperationCount } =
     useStoreSelector(selectSyncStatus);
+  const isClockWrong = useStoreSelector(selectIsClockWrong);
   const isSignInRequired = useStoreSelector(selectIsSignInRequired);
   const failedCount = useStoreSelector(
     state =>
@@ -43,7 +44,7 @@ export function useSyncHealth(): SyncHealth {
       tone: 'warning',
     };
   }
-  if (Math.abs(clockOffsetMs) > CLOCK_WARNING_OFFSET_MS) {
+  if (isClockWrong) {
     return { text: t('settings.sync.wrongClock'), tone: 'warning' };
   }
   return { text: t('common.sync.synced'), tone: 'accent' };
