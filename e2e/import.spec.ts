@@ -63,6 +63,23 @@ test('a 300-student file becomes kiosk tiles that keep their progress', async ({
 });
 
 test(
+  'the review names the columns that are left out',
+  PHONE,
+  async ({ page, gym }) => {
+    await openImportSheet(page, gym);
+
+    await chooseFile(
+      page,
+      'Name,Belt,Classes,Email\nErin Walsh,Blue,7,erin@example.com',
+    );
+
+    await expect(
+      page.getByText(/^Not imported: Classes, Email\./),
+    ).toBeVisible();
+  },
+);
+
+test(
   'a pasted list is saved only when staff confirm',
   PHONE,
   async ({ page, gym }) => {

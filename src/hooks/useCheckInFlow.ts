@@ -42,7 +42,10 @@ export interface CheckInFlow {
 }
 
 /** What follows a tap on a name. `onResult` is called each time a result is shown. */
-export function useCheckInFlow(onResult: () => void): CheckInFlow {
+export function useCheckInFlow(
+  openClasses: ClassOccurrence[],
+  onResult: () => void,
+): CheckInFlow {
   const { t } = useTranslation();
   const store = useStore<StoreState>();
   const dispatch = useStoreDispatch();
@@ -87,6 +90,22 @@ export function useCheckInFlow(onResult: () => void): CheckInFlow {
     onResult();
   }
 
+  /**
+   * An early check-in has no tick until its class takes over, so its student may
+   * tap again. That tap refers to the later class and must not count a second one.
+   */
+  function resolveTappedClass(
+    student: Student,
+    shownClass: ClassOccurrence,
+  ): ClassOccurrence {
+    const checkedInClass = openClasses.find(
+      ({ startsAtMs, sessionId }) =>
+        startsAtMs >= shownClass.startsAtMs &&
+        selectIsCheckedIn(store.getState(), sessionId, student.id),
+    );
+    return checkedInClass ?? shownClass;
+  }
+
   function acceptClassOffer(occurrence: ClassOccurrence): void {
     const previousResult = result.value;
     if (!previousResult) {
@@ -119,7 +138,7 @@ export function useCheckInFlow(onResult: () => void): CheckInFlow {
     undoOffer: undoOffer.value,
     checkIn: (student, occurrence) =>
       runStorageWrite(t('kiosk.checkInNotSaved'), () =>
-        recordCheckIn(student, occurrence),
+        recordCheckIn(student, resolveTappedClass(student, occurrence)),
       ),
     acceptClassOffer,
     undo,

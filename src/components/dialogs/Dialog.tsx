@@ -46,7 +46,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isShort } = useLayout();
+  const { isShort, hasLargeText } = useLayout();
   return (
     <ModalFrame label={title} onRequestClose={isPending ? noop : onClose}>
       <View style={styles.dialog}>
@@ -55,7 +55,9 @@ export function Dialog({
           contentContainerStyle={styles.content}
         >
           <View style={styles.heading}>
-            {!isShort && <IconCircle icon={icon} tone={tone} size={64} />}
+            {!isShort && !hasLargeText && (
+              <IconCircle icon={icon} tone={tone} size={64} />
+            )}
             <Typography
               variant="heading"
               align="center"

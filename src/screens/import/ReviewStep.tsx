@@ -1,9 +1,11 @@
+import Info from 'lucide-react-native/icons/info';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { PillButton } from '../../components/buttons/PillButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { Notice } from '../../components/feedback/Notice';
 import { Divider } from '../../components/layout/Card';
 import { Typography } from '../../components/text/Typography';
 import { useLayout } from '../../hooks/useLayout';
@@ -62,6 +64,14 @@ export function ReviewStep({
   const [shownKind, setShownKind] = useState<OutcomeKind>(
     OUTCOME_KINDS.find(kind => outcomes[kind].length > 0) ?? 'added',
   );
+  const ignoredTitles = preview.columns.flatMap((column, index) =>
+    column.role === 'ignore'
+      ? [
+          column.title ||
+            t('imports.columns.untitled', { columnNumber: index + 1 }),
+        ]
+      : [],
+  );
   return (
     <FlatList<ImportRow | SkippedRow>
       data={outcomes[shownKind]}
@@ -73,6 +83,15 @@ export function ReviewStep({
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={
         <View style={styles.header}>
+          {ignoredTitles.length > 0 && (
+            <Notice
+              tone="neutral"
+              icon={Info}
+              message={t('imports.review.ignoredColumns', {
+                titles: ignoredTitles.join(', '),
+              })}
+            />
+          )}
           <StepButtons preview={preview} onOpenStep={onOpenStep} />
           <OutcomeTiles
             outcomes={outcomes}

@@ -11,7 +11,7 @@ import {
 import { ProgressSummary } from '../../components/confirmation/ProgressSummary';
 import { ResultMark } from '../../components/confirmation/ResultMark';
 import { SlidingBelt } from '../../components/confirmation/SlidingBelt';
-import { LaterClassOffer } from '../../components/confirmation/LaterClassOffer';
+import { OtherClassOffer } from '../../components/confirmation/OtherClassOffer';
 import { ENTRANCE_ANIMATION_DURATION_MS } from '../../constants/kiosk';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAnimationProgress } from '../../hooks/useAnimationProgress';
@@ -173,7 +173,7 @@ export function ConfirmationScreen({
           entrance={entrance}
         />
       </View>
-      <LaterClassOffer
+      <OtherClassOffer
         result={result}
         openClasses={openClasses}
         onAccept={onAcceptClassOffer}

@@ -62,7 +62,7 @@ export function KioskHomeScreen(): ReactElement {
     Keyboard.dismiss();
     changeQuery('');
   });
-  const flow = useCheckInFlow(() => {
+  const flow = useCheckInFlow(openClasses, () => {
     Keyboard.dismiss();
     // Confirmation is painted first; the grid behind it is rebuilt afterwards.
     startTransition(() => {

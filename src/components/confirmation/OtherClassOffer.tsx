@@ -9,33 +9,36 @@ import { SPACING } from '../../themes/metrics';
 import type { ClassOccurrence } from '../../utils/class-windows';
 import { ClassOfferButton } from '../kiosk/ClassOfferButton';
 
-interface LaterClassOfferProps {
+interface OtherClassOfferProps {
   result: CheckInResult;
   openClasses: ClassOccurrence[];
   onAccept(occurrence: ClassOccurrence): void;
 }
 
-/** Someone who arrives during one class may be early for the next. Renders nothing when no later class is open to them. */
-export function LaterClassOffer({
+/**
+ * A new check-in may be early for a later class, and a student who is already
+ * checked in may add any open class. Renders nothing when there is none to offer.
+ */
+export function OtherClassOffer({
   result,
   openClasses,
   onAccept,
-}: LaterClassOfferProps): ReactElement | null {
+}: OtherClassOfferProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const laterClass = useStoreSelector(state =>
+  const otherClass = useStoreSelector(state =>
     openClasses.find(
       ({ startsAtMs, sessionId }) =>
-        startsAtMs > result.occurrence.startsAtMs &&
+        (!result.checkIn || startsAtMs > result.occurrence.startsAtMs) &&
         !selectIsCheckedIn(state, sessionId, result.student.id),
     ),
   );
-  if (!laterClass) {
+  if (!otherClass) {
     return null;
   }
   const classValues = {
-    title: laterClass.title,
-    time: formatTime(laterClass.startTime),
+    title: otherClass.title,
+    time: formatTime(otherClass.startTime),
   };
   return (
     <View style={styles.container}>
@@ -45,7 +48,7 @@ export function LaterClassOffer({
           classValues,
         )}
         actionLabel={result.checkIn ? t('kiosk.switchClass') : undefined}
-        onPress={() => onAccept(laterClass)}
+        onPress={() => onAccept(otherClass)}
       />
     </View>
   );
