@@ -5,7 +5,7 @@ import { START_TIME, startTestServer } from './support/test-server.js';
 
 const server = await startTestServer();
 
-function award(gym: TestGym, studentId: string, overrides: object = {}) {
+function createAward(gym: TestGym, studentId: string, overrides: object = {}) {
   return gym.api.post(`${gym.path}/students/${studentId}/awards`, {
     id: randomUUID(),
     kind: 'stripe',
@@ -13,7 +13,7 @@ function award(gym: TestGym, studentId: string, overrides: object = {}) {
   });
 }
 
-function revert(
+function revertAward(
   gym: TestGym,
   { id, studentId }: { id: string; studentId: string },
 ) {
@@ -25,7 +25,7 @@ describe('an award', () => {
     const gym = await createTestGym(server);
     const student = await gym.addStudent({ classesSinceLastAward: 9 });
     await gym.checkIn(student.id);
-    await award(gym, student.id).expect(201);
+    await createAward(gym, student.id).expect(201);
     expect(await gym.getStudent(student.id)).toMatchObject({
       stripes: 1,
       classesSinceLastAward: 0,
@@ -36,7 +36,7 @@ describe('an award', () => {
   it('is followed by a count of 1 after the next check-in', async () => {
     const gym = await createTestGym(server);
     const student = await gym.addStudent({ classesSinceLastAward: 10 });
-    await award(gym, student.id);
+    await createAward(gym, student.id);
     server.clock.advance(1000);
     await gym.checkIn(student.id);
     expect(await gym.getClassCount(student.id)).toBe(1);
@@ -46,7 +46,7 @@ describe('an award', () => {
     const gym = await createTestGym(server);
     const student = await gym.addStudent();
     server.clock.advance(60_000);
-    await award(gym, student.id);
+    await createAward(gym, student.id);
     server.clock.advance(60_000);
     const { id } = await gym.checkIn(student.id, {
       createdAt: START_TIME,
@@ -61,7 +61,7 @@ describe('an award', () => {
   it('promotes to the next belt with no stripes by default', async () => {
     const gym = await createTestGym(server);
     const student = await gym.addStudent({ stripes: 4 });
-    await award(gym, student.id, { kind: 'belt' });
+    await createAward(gym, student.id, { kind: 'belt' });
     expect(await gym.getStudent(student.id)).toMatchObject({
       beltId: gym.belts[1].id,
       stripes: 0,
@@ -71,7 +71,7 @@ describe('an award', () => {
   it('allows any other belt', async () => {
     const gym = await createTestGym(server);
     const student = await gym.addStudent({ beltId: gym.belts[1].id });
-    const { body } = await award(gym, student.id, {
+    const { body } = await createAward(gym, student.id, {
       kind: 'belt',
       toBeltId: gym.belts[0].id,
     });
@@ -91,9 +91,9 @@ describe('an award', () => {
       beltId: gym.belts[1].id,
       stripes: 4,
     });
-    expect((await award(gym, student.id, { kind }).expect(409)).body.code).toBe(
-      expectedCode,
-    );
+    expect(
+      (await createAward(gym, student.id, { kind }).expect(409)).body.code,
+    ).toBe(expectedCode);
   });
 });
 
@@ -132,10 +132,10 @@ describe('reverting an award', () => {
       stripes: 4,
       classesSinceLastAward: 9,
     });
-    const { body } = await award(gym, student.id, { kind: 'belt' });
+    const { body } = await createAward(gym, student.id, { kind: 'belt' });
     server.clock.advance(1000);
     await gym.checkIn(student.id);
-    expect((await revert(gym, body)).body).toMatchObject({
+    expect((await revertAward(gym, body)).body).toMatchObject({
       beltId: student.beltId,
       stripes: 4,
       classesSinceLastAward: 10,
@@ -146,34 +146,38 @@ describe('reverting an award', () => {
   it('reverts once when it is repeated', async () => {
     const gym = await createTestGym(server);
     const student = await gym.addStudent();
-    await award(gym, student.id);
-    const { body } = await award(gym, student.id);
-    await revert(gym, body);
-    expect((await revert(gym, body)).body.stripes).toBe(1);
+    await createAward(gym, student.id);
+    const { body } = await createAward(gym, student.id);
+    await revertAward(gym, body);
+    expect((await revertAward(gym, body)).body.stripes).toBe(1);
   });
 
   it("refuses a later repeat of the award's id", async () => {
     const gym = await createTestGym(server);
-    const { body } = await award(gym, (await gym.addStudent()).id);
-    await revert(gym, body);
-    expect((await award(gym, body.studentId, { id: body.id })).body.code).toBe(
-      'id_conflict',
-    );
+    const { body } = await createAward(gym, (await gym.addStudent()).id);
+    await revertAward(gym, body);
+    expect(
+      (await createAward(gym, body.studentId, { id: body.id })).body.code,
+    ).toBe('id_conflict');
   });
 
   it('is refused for an earlier award', async () => {
     const gym = await createTestGym(server);
     const student = await gym.addStudent();
-    const { body } = await award(gym, student.id);
-    await award(gym, student.id);
-    expect((await revert(gym, body)).body.code).toBe('award_not_revertible');
+    const { body } = await createAward(gym, student.id);
+    await createAward(gym, student.id);
+    expect((await revertAward(gym, body)).body.code).toBe(
+      'award_not_revertible',
+    );
   });
 
   it('is refused when the previous belt was deleted', async () => {
     const gym = await createTestGym(server);
     const student = await gym.addStudent();
-    const { body } = await award(gym, student.id, { kind: 'belt' });
+    const { body } = await createAward(gym, student.id, { kind: 'belt' });
     await gym.api.delete(`${gym.path}/belts/${student.beltId}`).expect(204);
-    expect((await revert(gym, body)).body.code).toBe('award_not_revertible');
+    expect((await revertAward(gym, body)).body.code).toBe(
+      'award_not_revertible',
+    );
   });
 });

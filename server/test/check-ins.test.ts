@@ -10,7 +10,7 @@ async function createGymWithStudent(overrides = {}) {
   return { gym, student: await gym.addStudent(overrides) };
 }
 
-function undo(
+function undoCheckIn(
   gym: TestGym,
   checkIn: { id: string; createdAt: string },
   delayMs = 1000,
@@ -21,7 +21,7 @@ function undo(
   return gym.api.post(`/checkins/${checkIn.id}/undo`, { undoneAt });
 }
 
-function remove(gym: TestGym, checkIn: { id: string }) {
+function removeCheckIn(gym: TestGym, checkIn: { id: string }) {
   return gym.api.post(`/checkins/${checkIn.id}/remove`, {
     reason: 'Left before class',
   });
@@ -158,7 +158,7 @@ describe('undoing a check-in', () => {
     const { gym, student } = await createGymWithStudent({
       classesSinceLastAward: 7,
     });
-    await undo(gym, await gym.checkIn(student.id)).expect(200);
+    await undoCheckIn(gym, await gym.checkIn(student.id)).expect(200);
     expect(await gym.getClassCount(student.id)).toBe(7);
   });
 
@@ -166,13 +166,13 @@ describe('undoing a check-in', () => {
     const { gym, student } = await createGymWithStudent();
     const checkIn = await gym.checkIn(student.id);
     server.clock.advance(6 * 3_600_000);
-    const { body } = await undo(gym, checkIn, 10_000);
+    const { body } = await undoCheckIn(gym, checkIn, 10_000);
     expect(body.checkIn.status).toBe('undone');
   });
 
   it('is refused when the device undid it after 10 s', async () => {
     const { gym, student } = await createGymWithStudent();
-    const { body } = await undo(
+    const { body } = await undoCheckIn(
       gym,
       await gym.checkIn(student.id),
       10_001,
@@ -183,7 +183,7 @@ describe('undoing a check-in', () => {
   it('stays undone when the create is replayed', async () => {
     const { gym, student } = await createGymWithStudent();
     const checkIn = await gym.checkIn(student.id);
-    await undo(gym, checkIn);
+    await undoCheckIn(gym, checkIn);
     await gym.api.post('/checkins', checkIn).expect(200);
     expect(await gym.listActiveCheckInIds()).toEqual([]);
   });
@@ -191,9 +191,9 @@ describe('undoing a check-in', () => {
   it('leaves a later check-in active when the undo is replayed', async () => {
     const { gym, student } = await createGymWithStudent();
     const checkIn = await gym.checkIn(student.id);
-    await undo(gym, checkIn);
+    await undoCheckIn(gym, checkIn);
     const laterCheckIn = await gym.checkIn(student.id);
-    await undo(gym, checkIn).expect(200);
+    await undoCheckIn(gym, checkIn).expect(200);
     expect(await gym.listActiveCheckInIds()).toEqual([laterCheckIn.id]);
   });
 
@@ -206,14 +206,14 @@ describe('undoing a check-in', () => {
       { createdAt: '2027-01-04T23:01:00Z' },
       409,
     );
-    await undo(gym, checkIn);
+    await undoCheckIn(gym, checkIn);
     expect(await gym.listActiveCheckInIds()).toEqual([earliestDuplicate.id]);
   });
 
   it('leaves the active check-in alone when a duplicate is undone', async () => {
     const { gym, student } = await createGymWithStudent();
     const checkIn = await gym.checkIn(student.id);
-    await undo(gym, await gym.checkIn(student.id, {}, 409)).expect(200);
+    await undoCheckIn(gym, await gym.checkIn(student.id, {}, 409)).expect(200);
     expect(await gym.listActiveCheckInIds()).toEqual([checkIn.id]);
   });
 });
@@ -223,7 +223,7 @@ describe('removing a check-in', () => {
     const { gym, student } = await createGymWithStudent();
     const checkIn = await gym.checkIn(student.id);
     await gym.checkIn(student.id, {}, 409);
-    await remove(gym, checkIn).expect(200);
+    await removeCheckIn(gym, checkIn).expect(200);
     expect(await gym.listActiveCheckInIds()).toEqual([]);
   });
 
@@ -231,8 +231,8 @@ describe('removing a check-in', () => {
     const { gym, student } = await createGymWithStudent();
     const checkIn = await gym.checkIn(student.id);
     await gym.checkIn(student.id, {}, 409);
-    await remove(gym, checkIn);
-    await undo(gym, await gym.checkIn(student.id));
+    await removeCheckIn(gym, checkIn);
+    await undoCheckIn(gym, await gym.checkIn(student.id));
     expect(await gym.listActiveCheckInIds()).toEqual([]);
   });
 
@@ -242,22 +242,24 @@ describe('removing a check-in', () => {
     await gym.api.patch(`${gym.path}/students/${student.id}`, {
       classesSinceLastAward: 0,
     });
-    await remove(gym, checkIn);
+    await removeCheckIn(gym, checkIn);
     expect(await gym.getClassCount(student.id)).toBe(0);
   });
 
   it('stays removed when a late undo arrives', async () => {
     const { gym, student } = await createGymWithStudent();
     const checkIn = await gym.checkIn(student.id);
-    await remove(gym, checkIn);
-    const { body } = await undo(gym, checkIn).expect(200);
+    await removeCheckIn(gym, checkIn);
+    const { body } = await undoCheckIn(gym, checkIn).expect(200);
     expect(body.checkIn.status).toBe('removed');
   });
 
   it('is refused for an undone check-in', async () => {
     const { gym, student } = await createGymWithStudent();
     const checkIn = await gym.checkIn(student.id);
-    await undo(gym, checkIn);
-    expect((await remove(gym, checkIn)).body.code).toBe('check_in_not_active');
+    await undoCheckIn(gym, checkIn);
+    expect((await removeCheckIn(gym, checkIn)).body.code).toBe(
+      'check_in_not_active',
+    );
   });
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { runInLockOrder } from './support/row-locks.js';
+import { runConcurrently, runInLockOrder } from './support/concurrency.js';
 import {
   buildSlot,
   createEmail,
@@ -14,10 +14,6 @@ import { startTestServer } from './support/test-server.js';
 
 const server = await startTestServer();
 
-function repeat<Result>(count: number, run: () => PromiseLike<Result>) {
-  return Promise.all(Array.from({ length: count }, run));
-}
-
 function countStatuses(responses: { status: number }[]) {
   const counts: Record<number, number> = {};
   for (const { status } of responses) {
@@ -29,11 +25,11 @@ function countStatuses(responses: { status: number }[]) {
 describe('concurrent requests', () => {
   it('never answers a retry of one check-in as a duplicate', async () => {
     const gym = await createTestGym(server);
-    const students = await repeat(10, () => gym.addStudent());
+    const students = await runConcurrently(10, () => gym.addStudent());
     const requests = students.map(student => gym.buildCheckIn(student.id));
     const responses = await Promise.all(
       requests.map(request =>
-        repeat(8, () => gym.api.post('/checkins', request)),
+        runConcurrently(8, () => gym.api.post('/checkins', request)),
       ),
     );
     expect(countStatuses(responses.flat())).toEqual({ 201: 10, 200: 70 });
@@ -42,7 +38,7 @@ describe('concurrent requests', () => {
   it('accepts one of many check-ins for one student and session', async () => {
     const gym = await createTestGym(server);
     const student = await gym.addStudent();
-    const responses = await repeat(20, () =>
+    const responses = await runConcurrently(20, () =>
       gym.api.post('/checkins', gym.buildCheckIn(student.id)),
     );
     expect(countStatuses(responses)).toEqual({ 201: 1, 409: 19 });
@@ -50,7 +46,7 @@ describe('concurrent requests', () => {
 
   it('keeps one active check-in when a tap and a manual add arrive together', async () => {
     const gym = await createTestGym(server);
-    const students = await repeat(10, () => gym.addStudent());
+    const students = await runConcurrently(10, () => gym.addStudent());
     await Promise.all(
       students.flatMap(({ id: studentId }) => [
         gym.api.post('/checkins', gym.buildCheckIn(studentId)),
@@ -69,7 +65,7 @@ describe('concurrent requests', () => {
 
   it("keeps another device's tap that races an undo", async () => {
     const gym = await createTestGym(server);
-    const students = await repeat(10, () => gym.addStudent());
+    const students = await runConcurrently(10, () => gym.addStudent());
     const checkIns = await Promise.all(
       students.map(student => gym.checkIn(student.id)),
     );
@@ -84,7 +80,7 @@ describe('concurrent requests', () => {
 
   it('serves snapshots whose counts and check-ins match their revision', async () => {
     const gym = await createTestGym(server);
-    const students = await repeat(20, () => gym.addStudent());
+    const students = await runConcurrently(20, () => gym.addStudent());
     const { revision: initialRevision } = await gym.getSnapshot();
     const snapshots = await Promise.all(
       students.map(student => gym.checkIn(student.id).then(gym.getSnapshot)),
@@ -104,7 +100,7 @@ describe('concurrent requests', () => {
     const gym = await createTestGym(server);
     const student = await gym.addStudent();
     const award = { id: randomUUID(), kind: 'stripe' };
-    await repeat(10, () =>
+    await runConcurrently(10, () =>
       gym.api.post(`${gym.path}/students/${student.id}/awards`, award),
     );
     expect((await gym.getStudent(student.id))?.stripes).toBe(1);
@@ -112,7 +108,7 @@ describe('concurrent requests', () => {
 
   it('accepts one of many overlapping slots', async () => {
     const gym = await createTestGym(server);
-    const responses = await repeat(10, () =>
+    const responses = await runConcurrently(10, () =>
       gym.api.post(`${gym.path}/slots`, buildSlot({ weekday: 3 })),
     );
     expect(countStatuses(responses)).toEqual({ 201: 1, 409: 9 });
@@ -165,15 +161,15 @@ describe('concurrent requests', () => {
 
   it('does not count right passwords that arrive together as failures', async () => {
     const { email } = await createTestGym(server);
-    await repeat(9, () => login(server, email, 'wrong password'));
-    await repeat(10, () => login(server, email));
+    await runConcurrently(9, () => login(server, email, 'wrong password'));
+    await runConcurrently(10, () => login(server, email));
     expect((await login(server, email)).status).toBe(200);
   });
 
   it('lets only 10 of many wrong passwords be checked', async () => {
     const email = createEmail();
-    expect(countStatuses(await repeat(25, () => login(server, email)))).toEqual(
-      { 401: 10, 429: 15 },
-    );
+    expect(
+      countStatuses(await runConcurrently(25, () => login(server, email))),
+    ).toEqual({ 401: 10, 429: 15 });
   });
 });

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { runConcurrently } from './support/concurrency.js';
 import {
   createEmail,
   createTestGym,
@@ -20,17 +21,10 @@ function loginFrom(
   return login(target, email, password).set('X-Forwarded-For', address);
 }
 
-async function repeat(
-  count: number,
-  run: (index: number) => PromiseLike<unknown>,
-) {
-  await Promise.all(Array.from({ length: count }, (_, index) => run(index)));
-}
-
 describe('sign-in attempts', () => {
   it('refuses even the right password after 10 failures, and says when to retry', async () => {
     const { email } = await createUnconfiguredGym(server);
-    await repeat(10, () => loginFrom('192.0.2.1', email));
+    await runConcurrently(10, () => loginFrom('192.0.2.1', email));
     const { body, headers } = await loginFrom(
       '192.0.2.1',
       email,
@@ -44,24 +38,26 @@ describe('sign-in attempts', () => {
 
   it('does not count successful attempts', async () => {
     const { email } = await createUnconfiguredGym(server);
-    await repeat(10, () => loginFrom('192.0.2.2', email, PASSWORD));
+    await runConcurrently(10, () => loginFrom('192.0.2.2', email, PASSWORD));
     expect((await loginFrom('192.0.2.2', email, PASSWORD)).status).toBe(200);
   });
 
   it('lets the user in from another address while one address keeps guessing', async () => {
     const { email } = await createUnconfiguredGym(server);
-    await repeat(110, () => loginFrom('192.0.2.3', email));
+    await runConcurrently(110, () => loginFrom('192.0.2.3', email));
     expect((await loginFrom('192.0.2.4', email, PASSWORD)).status).toBe(200);
   });
 
   it('limits one address that tries many emails', async () => {
-    await repeat(100, () => loginFrom('192.0.2.5', createEmail()));
+    await runConcurrently(100, () => loginFrom('192.0.2.5', createEmail()));
     expect((await loginFrom('192.0.2.5', createEmail())).status).toBe(429);
   });
 
   it('leaves a signed-in kiosk working while many addresses guess its password', async () => {
     const gym = await createTestGym(server);
-    await repeat(100, index => loginFrom(`198.51.100.${index}`, gym.email));
+    await runConcurrently(100, index =>
+      loginFrom(`198.51.100.${index}`, gym.email),
+    );
     await loginFrom('192.0.2.6', gym.email).expect(429);
     const responses = [
       await gym.api.post(
@@ -79,7 +75,7 @@ describe('sign-in attempts', () => {
 
   it('ignores X-Forwarded-For unless a proxy is configured', async () => {
     const email = createEmail();
-    await repeat(10, index =>
+    await runConcurrently(10, index =>
       loginFrom(
         `192.0.2.${index}`,
         email,
@@ -103,7 +99,7 @@ describe('sign-in attempts', () => {
 describe('password re-entry', () => {
   it('is refused after 10 failures', async () => {
     const { api, path } = await createTestGym(server);
-    await repeat(10, () =>
+    await runConcurrently(10, () =>
       api.put(`${path}/pin`, { staffPin: '1357', password: 'wrong password' }),
     );
     expect(

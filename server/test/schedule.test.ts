@@ -134,7 +134,7 @@ describe('slots', () => {
 });
 
 describe('cancellations', () => {
-  function cancel(gym: TestGym, overrides: object = {}) {
+  function createCancellation(gym: TestGym, overrides: object = {}) {
     return gym.api.post(`${gym.path}/cancellations`, {
       slotId: gym.slot.id,
       startDate: TODAY,
@@ -156,14 +156,14 @@ describe('cancellations', () => {
   it('cancels one class on one Monday only', async () => {
     const gym = await createTestGym(server);
     await gym.addSlot({ startTime: '17:00', endTime: '18:00' });
-    await cancel(gym).expect(201);
+    await createCancellation(gym).expect(201);
     expect(await listCancelledSessionIds(gym)).toEqual([gym.sessionId]);
   });
 
   it('cancels every class of a holiday', async () => {
     const gym = await createTestGym(server);
     const slot = await gym.addSlot({ weekday: 3 });
-    await cancel(gym, { slotId: null, endDate: '2027-01-06' });
+    await createCancellation(gym, { slotId: null, endDate: '2027-01-06' });
     expect(await listCancelledSessionIds(gym)).toEqual([
       `${slot.id}_2027-01-06`,
       gym.sessionId,
@@ -172,21 +172,23 @@ describe('cancellations', () => {
 
   it('saves once when an id is repeated', async () => {
     const gym = await createTestGym(server);
-    const { body } = await cancel(gym);
-    await cancel(gym, { id: body.id }).expect(201);
+    const { body } = await createCancellation(gym);
+    await createCancellation(gym, { id: body.id }).expect(201);
     expect((await gym.getSnapshot()).cancellations).toEqual([body]);
   });
 
   it('restores the class when it is deleted', async () => {
     const gym = await createTestGym(server);
     await gym.api
-      .delete(`${gym.path}/cancellations/${(await cancel(gym)).body.id}`)
+      .delete(
+        `${gym.path}/cancellations/${(await createCancellation(gym)).body.id}`,
+      )
       .expect(204);
     expect(await listCancelledSessionIds(gym)).toEqual([]);
   });
 
   it('refuses a range that ends before it starts', async () => {
-    const { body } = await cancel(await createTestGym(server), {
+    const { body } = await createCancellation(await createTestGym(server), {
       endDate: '2027-01-03',
     }).expect(400);
     expect(Object.keys(body.fieldErrors)).toEqual(['endDate']);

@@ -33,7 +33,7 @@ export interface CheckInResult {
 
 /**
  * Returns no row when the id is taken, or when the gym has no such student or slot. Deleted students
- * and slots count, and the check-in window is not checked, so that a queued check-in always lands.
+ * and slots count, and the check-in window is not checked, so that a queued check-in is always saved.
  * The session's row may follow the check-in's, because foreign keys are checked at the statement's end.
  */
 export const INSERT_CHECK_IN_SQL = `

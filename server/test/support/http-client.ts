@@ -5,7 +5,7 @@ export type ApiClient = ReturnType<typeof createApiClient>;
 
 /** Each method returns a supertest request, so `.set()` and `.expect()` can follow. */
 export function createApiClient(url: string, accessToken?: string) {
-  function send(method: Method, path: string, body?: object | string) {
+  function sendRequest(method: Method, path: string, body?: object | string) {
     const request = supertest(url)[method](path);
     if (accessToken) {
       request.auth(accessToken, { type: 'bearer' });
@@ -13,11 +13,12 @@ export function createApiClient(url: string, accessToken?: string) {
     return request.send(body);
   }
   return {
-    send,
-    get: (path: string) => send('get', path),
-    post: (path: string, body?: object | string) => send('post', path, body),
-    put: (path: string, body?: object) => send('put', path, body),
-    patch: (path: string, body?: object) => send('patch', path, body),
-    delete: (path: string) => send('delete', path),
+    sendRequest,
+    get: (path: string) => sendRequest('get', path),
+    post: (path: string, body?: object | string) =>
+      sendRequest('post', path, body),
+    put: (path: string, body?: object) => sendRequest('put', path, body),
+    patch: (path: string, body?: object) => sendRequest('patch', path, body),
+    delete: (path: string) => sendRequest('delete', path),
   };
 }

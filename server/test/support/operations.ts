@@ -133,7 +133,7 @@ export function sendOperation(
     .filter(([, value]) => value !== undefined)
     .map(([name, value]) => `${name}=${encodeParameter(value)}`)
     .join('&');
-  const request = api.send(operation.method, `${path}?${queryString}`);
+  const request = api.sendRequest(operation.method, `${path}?${queryString}`);
   const [contentType] = Object.keys(operation.requestBody?.content ?? {});
   return contentType && body !== undefined
     ? request

@@ -4,6 +4,13 @@ import { runQuery } from './test-database.js';
 
 const POLL_TIMEOUT_MS = 10_000;
 
+export function runConcurrently<Result>(
+  count: number,
+  run: (index: number) => PromiseLike<Result>,
+) {
+  return Promise.all(Array.from({ length: count }, (_, index) => run(index)));
+}
+
 async function countBlockedQueries(databaseUrl: string) {
   const { rowCount } = await runQuery(
     databaseUrl,
