@@ -12,9 +12,6 @@ import {
 } from './support';
 import { openAttendanceExport } from './support/import-actions';
 
-const TABLET = { tag: '@tablet' };
-const PHONE = { tag: '@phone' };
-
 async function shareExport(page: Page) {
   const pendingDownload = page.waitForEvent('download');
   await getButton(getDialog(page), 'Export').tap();
@@ -25,7 +22,7 @@ async function shareExport(page: Page) {
 
 test(
   'the students export reaches the share sheet',
-  PHONE,
+  { tag: '@phone' },
   async ({ page, gym }) => {
     await gym.addStudents(['José Núñez', '=1+1']);
     await signIn(page, gym.owner);
@@ -42,7 +39,7 @@ test(
 
 test(
   'the attendance export holds the chosen dates',
-  TABLET,
+  { tag: '@tablet' },
   async ({ page, gym }) => {
     const student = await gym.addStudent();
     await gym.addCheckIn(student.id, `${gym.slot.id}_2027-01-04`);

@@ -14,9 +14,6 @@ import {
 } from './support';
 import { chooseFile, openImportSheet } from './support/import-actions';
 
-const TABLET = { tag: '@tablet' };
-const PHONE = { tag: '@phone' };
-
 async function confirmImport(page: Page, buttonLabel: string) {
   await getButton(page, buttonLabel).tap();
   await expect(page.getByText('Your students are in')).toBeVisible();
@@ -64,7 +61,7 @@ test('a 300-student file becomes kiosk tiles that keep their progress', async ({
 
 test(
   'the review names the columns that are left out',
-  PHONE,
+  { tag: '@phone' },
   async ({ page, gym }) => {
     await openImportSheet(page, gym);
 
@@ -81,7 +78,7 @@ test(
 
 test(
   'a pasted list is saved only when staff confirm',
-  PHONE,
+  { tag: '@phone' },
   async ({ page, gym }) => {
     await openImportSheet(page, gym);
     await page.getByLabel('Or paste a list of names').fill('Silva, João\n李明');
@@ -100,7 +97,7 @@ test(
 
 test(
   'staff say which column is which when the titles are unknown',
-  PHONE,
+  { tag: '@phone' },
   async ({ page, gym }) => {
     await openImportSheet(page, gym);
     await chooseFile(page, 'Gürtel;Kämpfer\nBlue;Erin Walsh');
@@ -123,7 +120,7 @@ test(
 
 test(
   'an unknown rank is mapped once for all its rows',
-  TABLET,
+  { tag: '@tablet' },
   async ({ page, gym }) => {
     await openImportSheet(page, gym);
     await chooseFile(
@@ -148,7 +145,7 @@ test(
 
 test(
   'staff decide which of two namesake rows is their student',
-  PHONE,
+  { tag: '@phone' },
   async ({ page, gym }) => {
     await gym.addStudent({ displayName: 'Lucas Silva' });
     await openImportSheet(page, gym);
@@ -175,7 +172,7 @@ test(
 
 test(
   'a skipped row is listed with its reason',
-  TABLET,
+  { tag: '@tablet' },
   async ({ page, gym }) => {
     await openImportSheet(page, gym);
     await chooseFile(page, 'Name,Stripes\nAna Paz,1\nTom Lee,many');
@@ -190,7 +187,7 @@ test(
 
 test(
   'an unreadable file gets a message that names the cause',
-  TABLET,
+  { tag: '@tablet' },
   async ({ page, gym }) => {
     await openImportSheet(page, gym);
 
@@ -204,7 +201,7 @@ test(
 
 test(
   'a file past the limit is refused with the limit',
-  TABLET,
+  { tag: '@tablet' },
   async ({ page, gym }) => {
     await openImportSheet(page, gym);
 
@@ -216,7 +213,7 @@ test(
 
 test(
   'staff choose between the roster sheets of a workbook',
-  TABLET,
+  { tag: '@tablet' },
   async ({ page, gym }) => {
     await openImportSheet(page, gym);
     await chooseFile(
@@ -236,7 +233,7 @@ test(
 
 test(
   'an import that fails offline is saved by a second try',
-  PHONE,
+  { tag: '@phone' },
   async ({ page, gym }) => {
     await openImportSheet(page, gym);
     await chooseFile(page, 'Name\nAna Paz');
@@ -256,7 +253,7 @@ test(
 
 test(
   'the preview is renewed when its student was deleted elsewhere',
-  TABLET,
+  { tag: '@tablet' },
   async ({ page, gym }) => {
     const student = await gym.addStudent({ displayName: 'Ana Paz' });
     await openImportSheet(page, gym);

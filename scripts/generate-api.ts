@@ -101,7 +101,7 @@ async function generateTypes(document: OpenApiDocument): Promise<string> {
 async function generateStaffApi(document: OpenApiDocument): Promise<string> {
   const statements = await generateStatements(document, {
     exportName: 'staffApi',
-    hooks: { queries: true, lazyQueries: true, mutations: true },
+    hooks: { queries: true, lazyQueries: false, mutations: true },
     encodePathParams: true,
     filterEndpoints: operationId =>
       !NON_STAFF_OPERATION_IDS.includes(operationId),

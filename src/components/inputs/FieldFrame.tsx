@@ -41,7 +41,7 @@ export function FieldFrame({
   );
 }
 
-export function FieldErrorText({ message }: { message: string }): ReactElement {
+function FieldErrorText({ message }: { message: string }): ReactElement {
   const { colors } = useTheme();
   useAnnouncement(message);
   return (

@@ -10,10 +10,10 @@ import {
   pressButton,
   submitSignIn,
 } from '../../../test/staff-actions';
+import { MINUTE_MS } from '../../constants/time';
 
 installFakeClock();
 
-const MINUTE_MS = 60_000;
 const NOTICE_TEXT = /Back to the kiosk in/;
 
 async function renderSettings() {

@@ -12,7 +12,7 @@ import { NewPinFields } from '../../components/inputs/NewPinFields';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { SectionTitle } from '../../components/text/SectionTitle';
 import { useAdapters } from '../../hooks/useAdapters';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useLayout } from '../../hooks/useLayout';
 import { createStyleHook } from '../../hooks/useTheme';
 import { useToast } from '../../hooks/useToast';
@@ -30,7 +30,6 @@ import {
   describeSetupFailure,
   getInitialSetupValues,
   isLadderOutdated,
-  type SetupOutput,
 } from './setup-form';
 import { TimeZoneField } from './TimeZoneField';
 
@@ -58,7 +57,7 @@ export function GymSetupForm({
   // Fixed at mount, like the form's values, so that saving cannot delete a belt added since.
   const [knownBeltIds] = useState(savedBelts.map(belt => belt.id));
   const [isSaved, setIsSaved] = useState(false);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(createSetupSchema(t, needsPin)),
     defaultValues: getInitialSetupValues(
       t,
@@ -67,13 +66,15 @@ export function GymSetupForm({
       localization.getTimeZone(),
     ),
   });
+  const { control, formState } = form;
   const defaultClassesPerStripe = useWatch({
     control,
     name: 'defaultClassesPerStripe',
   });
 
-  const save = useAsyncAction(
-    async ({ newPin, belts, ...gymFields }: SetupOutput) => {
+  const submission = useFormSubmission(
+    form,
+    async ({ newPin, belts, ...gymFields }) => {
       await saveSetup({
         gymId: gym.id,
         setupRequest: {
@@ -98,13 +99,13 @@ export function GymSetupForm({
 
   // The owner is asked to open the screen again, so the snapshot must catch up.
   useEffect(() => {
-    if (isLadderOutdated(save.error)) {
+    if (isLadderOutdated(submission.error)) {
       void dispatch(requestSync());
     }
-  }, [dispatch, save.error]);
+  }, [dispatch, submission.error]);
 
-  const errorMessage = save.error
-    ? describeSetupFailure(t, save.error)
+  const errorMessage = submission.error
+    ? describeSetupFailure(t, submission.error)
     : formState.errors.belts?.message;
   // In one column the button follows the ladder, so that a new owner sees the preselected belts before saving.
   const isFooterPinned = isTablet || (isEditing && !isShort);
@@ -113,8 +114,8 @@ export function GymSetupForm({
       {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
       <PillButton
         label={t(isEditing ? 'common.save' : 'setup.saveAndContinue')}
-        isLoading={save.isPending}
-        onPress={handleSubmit(values => save.run(values), save.clearError)}
+        isLoading={submission.isPending}
+        onPress={submission.submit}
         style={isTablet && styles.trailingButton}
       />
     </View>

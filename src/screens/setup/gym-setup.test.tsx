@@ -6,7 +6,6 @@ import {
   buildStudent,
   TEST_BELT_ID,
 } from '../../../test/builders';
-import { tapElement } from '../../../test/kiosk-actions';
 import {
   createGymServer,
   installFakeClock,
@@ -15,6 +14,7 @@ import {
 import { renderApp } from '../../../test/render-app';
 import { buildErrorReply } from '../../../test/server';
 import {
+  chooseOption,
   createServerWithPin,
   fillField,
   openStaffTab,
@@ -62,10 +62,6 @@ async function fillGymDetails(pin = '2468', confirmation = pin) {
   await fillField('Gym name', 'Harbour Dojo');
   await fillField('Staff PIN', pin);
   await fillField('Repeat the PIN', confirmation);
-}
-
-function chooseOption(name: string) {
-  return tapElement(screen.getByRole('radio', { name }));
 }
 
 describe('the first setup', () => {
