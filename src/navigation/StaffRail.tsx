@@ -12,20 +12,15 @@ import { useLayout } from '../hooks/useLayout';
 import { createStyleHook } from '../hooks/useTheme';
 import { lockStaffArea } from '../redux/actions';
 import { useStoreDispatch, useStoreSelector } from '../redux/hooks';
-import { selectGym, selectSyncStatus } from '../redux/selectors';
+import { selectGym } from '../redux/selectors';
+import { useSyncHealth } from '../screens/settings/sync/useSyncHealth';
 import { SPACING } from '../themes/metrics';
 import { StaffTabButtons } from './StaffTabButtons';
 
 function GymSummary(): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const gymName = useStoreSelector(state => selectGym(state)?.name);
-  const { isOffline, pendingOperationCount } =
-    useStoreSelector(selectSyncStatus);
-  const connectionText = t(
-    isOffline ? 'common.sync.offline' : 'common.sync.synced',
-  );
-  const hasPendingOperations = pendingOperationCount > 0;
+  const { text, tone } = useSyncHealth();
   return (
     <View style={styles.gymSummary}>
       <Typography variant="bodyStrong" numberOfLines={2}>
@@ -33,12 +28,10 @@ function GymSummary(): ReactElement {
       </Typography>
       <Typography
         variant="caption"
-        color={isOffline || hasPendingOperations ? 'warning' : 'textMuted'}
+        color={tone === 'accent' ? 'textMuted' : tone}
         style={styles.syncText}
       >
-        {hasPendingOperations
-          ? t('common.sync.pending', { count: pendingOperationCount })
-          : connectionText}
+        {text}
       </Typography>
     </View>
   );

@@ -1,8 +1,6 @@
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 import { DAY_MS, MINUTE_MS } from '../constants/time';
 
-export { MINUTE_MS };
-
 // Dates are `yyyy-MM-dd` and times are `HH:mm`, both in the gym's time zone.
 
 function getZone(timeZone: string): moment.MomentZone {

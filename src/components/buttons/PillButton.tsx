@@ -76,6 +76,7 @@ export function PillButton({
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: 112,
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
@@ -85,6 +86,10 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.pill,
   },
-  compactButton: { minHeight: MIN_TOUCH_TARGET, paddingHorizontal: SPACING.lg },
+  compactButton: {
+    minWidth: MIN_TOUCH_TARGET,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: SPACING.lg,
+  },
   label: { flexShrink: 1 },
 });
