@@ -11,7 +11,7 @@ interface MiniBeltProps {
 }
 
 /** The belt on a tile or a row. It is decorative: the parent's label names the rank. */
-export const MiniBelt = memo(function MiniBelt({
+export const MiniBelt = memo(function MiniBeltContent({
   belt,
   stripes,
 }: MiniBeltProps): ReactElement {

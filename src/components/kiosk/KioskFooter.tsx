@@ -36,7 +36,7 @@ function PendingBadge(): ReactElement | null {
   ) : null;
 }
 
-export const KioskFooter = memo(function KioskFooter({
+export const KioskFooter = memo(function KioskFooterContent({
   isUndoVisible,
 }: {
   isUndoVisible: boolean;

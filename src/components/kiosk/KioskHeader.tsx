@@ -34,7 +34,7 @@ function findOfferedClass(
   return openClasses.length > 1 ? openClasses[nextIndex] : undefined;
 }
 
-export const KioskHeader = memo(function KioskHeader({
+export const KioskHeader = memo(function KioskHeaderContent({
   schedule,
   shownClass,
   query,

@@ -21,7 +21,7 @@ interface LetterProps {
   isActive: boolean;
 }
 
-const Letter = memo(function Letter({
+const Letter = memo(function LetterContent({
   letter,
   top,
   isUsed,
@@ -52,7 +52,7 @@ interface LetterStripProps {
 }
 
 /** One control that follows the finger. When it is too short for all letters, it labels every second or third. */
-export const LetterStrip = memo(function LetterStrip({
+export const LetterStrip = memo(function LetterStripContent({
   usedLetters,
   activeLetter,
   onSelect,

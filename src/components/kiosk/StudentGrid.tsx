@@ -50,7 +50,7 @@ function getRowKey(_row: RosterEntry[], index: number): string {
   return String(index);
 }
 
-export const StudentGrid = memo(function StudentGrid({
+export const StudentGrid = memo(function StudentGridContent({
   ref,
   roster,
   sessionId,

@@ -39,7 +39,7 @@ function getFitStyle({ fontSize }: TextFit): TextStyle {
 }
 
 /** Reads its own tick from the store, so that a check-in re-renders this tile alone. */
-export const StudentTile = memo(function StudentTile({
+export const StudentTile = memo(function StudentTileContent({
   student,
   belt,
   sessionId,
