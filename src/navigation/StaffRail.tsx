@@ -15,6 +15,7 @@ import { useStoreDispatch, useStoreSelector } from '../redux/hooks';
 import { selectGym } from '../redux/selectors';
 import { useSyncHealth } from '../screens/settings/sync/useSyncHealth';
 import { SPACING } from '../themes/metrics';
+import { MAX_DISPLAY_FONT_SCALE } from '../themes/typography';
 import { StaffTabButtons } from './StaffTabButtons';
 
 function GymSummary(): ReactElement {
@@ -23,12 +24,17 @@ function GymSummary(): ReactElement {
   const { text, tone } = useSyncHealth();
   return (
     <View style={styles.gymSummary}>
-      <Typography variant="bodyStrong" numberOfLines={2}>
+      <Typography
+        variant="bodyStrong"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+      >
         {gymName}
       </Typography>
       <Typography
         variant="caption"
         color={tone === 'accent' ? 'textMuted' : tone}
+        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
         style={styles.syncText}
       >
         {text}
@@ -45,9 +51,9 @@ export function StaffRail({
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useStoreDispatch();
-  const { isWideTablet } = useLayout();
+  const { isWideTablet, hasLargeText } = useLayout();
   const kioskAction = {
-    label: t('common.backToKiosk'),
+    label: t(hasLargeText ? 'common.kioskButton' : 'common.backToKiosk'),
     icon: Lock,
     onPress: () => dispatch(lockStaffArea()),
   };

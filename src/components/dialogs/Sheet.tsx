@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { createStyleHook } from '../../hooks/useTheme';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../themes/metrics';
+import { MAX_HEADER_FONT_SCALE } from '../../themes/typography';
 import { IconButton } from '../buttons/IconButton';
 import { Notice } from '../feedback/Notice';
 import { ScrollBody } from '../layout/ScrollBody';
@@ -71,11 +72,15 @@ export function Sheet({
       >
         <View style={[styles.header, barPadding]}>
           <View style={styles.fill}>
-            <Typography variant="heading" role="heading" numberOfLines={2}>
+            <Typography variant="heading" role="heading" numberOfLines={3}>
               {title}
             </Typography>
             {subtitle ? (
-              <Typography variant="caption" color="textMuted">
+              <Typography
+                variant="caption"
+                color="textMuted"
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              >
                 {subtitle}
               </Typography>
             ) : null}
@@ -101,7 +106,7 @@ export function Sheet({
         {footer || errorMessage ? (
           <View style={[styles.footer, barPadding]}>
             {errorMessage ? (
-              <Notice tone="danger" message={errorMessage} />
+              <Notice isPinned tone="danger" message={errorMessage} />
             ) : null}
             <View
               style={[

@@ -11,6 +11,7 @@ import { useActivityReporter } from '../../hooks/useIdleTimeout';
 import { useLayout } from '../../hooks/useLayout';
 import { usePinCheck } from '../../hooks/usePinCheck';
 import { SPACING } from '../../themes/metrics';
+import { MAX_DISPLAY_FONT_SCALE, TEXT_STYLES } from '../../themes/typography';
 import { PinDots } from './PinDots';
 import { PinKeypad } from './PinKeypad';
 
@@ -32,7 +33,7 @@ export function PinPad({
   onForgotPin,
 }: PinPadProps): ReactElement {
   const { t } = useTranslation();
-  const { height, isShort } = useLayout();
+  const { height, isShort, fontScale } = useLayout();
   const reportActivity = useActivityReporter();
   const { checkPin, isLockedOut, errorMessage, clearError } = usePinCheck();
   const [digits, setDigits] = useState('');
@@ -88,7 +89,13 @@ export function PinPad({
           variant="label"
           color="danger"
           align="center"
-          style={styles.error}
+          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+          // The reserved line keeps the keys in place when a message appears.
+          style={{
+            minHeight:
+              TEXT_STYLES.label.lineHeight *
+              Math.min(fontScale, MAX_DISPLAY_FONT_SCALE),
+          }}
         >
           {errorMessage}
         </Typography>
@@ -121,6 +128,4 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   largePrompt: { gap: 20 },
-  // The reserved line keeps the keys in place when a message appears.
-  error: { minHeight: 20 },
 });
