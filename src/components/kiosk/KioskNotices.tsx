@@ -3,12 +3,10 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  CLOCK_WARNING_OFFSET_MS,
-  STALE_SNAPSHOT_AGE_MS,
-} from '../../constants/sync';
+import { STALE_SNAPSHOT_AGE_MS } from '../../constants/sync';
 import { useStoreSelector } from '../../redux/hooks';
 import {
+  selectIsClockWrong,
   selectIsSignInRequired,
   selectSyncStatus,
 } from '../../redux/selectors';
@@ -25,10 +23,7 @@ export function KioskNotices({ nowMs }: { nowMs: number }): ReactElement {
       nowMs - snapshotConfirmedAt > STALE_SNAPSHOT_AGE_MS
     );
   });
-  const isClockWrong = useStoreSelector(
-    state =>
-      Math.abs(selectSyncStatus(state).clockOffsetMs) > CLOCK_WARNING_OFFSET_MS,
-  );
+  const isClockWrong = useStoreSelector(selectIsClockWrong);
   return (
     <>
       {isSignInRequired && (

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildSlot } from '../../../test/builders';
-import { tapElement } from '../../../test/kiosk-actions';
-import { installFakeClock } from '../../../test/kiosk-fixture';
+import { tapButton, tapElement, tapTile } from '../../../test/kiosk-actions';
+import { ERIN, installFakeClock } from '../../../test/kiosk-fixture';
 import {
   advanceAppTime,
   PHONE_WINDOW,
@@ -39,3 +39,19 @@ it.each([
     ).toBeOnTheScreen();
   },
 );
+
+it('leaves out a synced check-in whose undo is still queued', async () => {
+  const { server, adapters } = await renderApp({
+    server: createServerWithPin(),
+  });
+  await tapTile(ERIN);
+  await act(async () => adapters.pushGateway.sendMessage());
+  await advanceAppTime();
+  server.switches.isOffline = true;
+  await tapButton(/Undo/);
+
+  await openStaffTab('Attendance');
+
+  expect(screen.getByText('Open · 0')).toBeOnTheScreen();
+  expect(screen.getByText('No check-ins')).toBeOnTheScreen();
+});

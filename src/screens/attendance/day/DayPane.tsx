@@ -15,6 +15,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useLayout } from '../../../hooks/useLayout';
 import { SPACING } from '../../../themes/metrics';
 import type { SessionSummary } from '../../../types/api';
+import { isDateCached } from '../../../utils/attendance-days';
 import { ExportAttendanceSheet } from '../../export/ExportAttendanceSheet';
 import { SessionPreview } from '../session/SessionPreview';
 import { TrendCards } from '../trend/TrendCards';
@@ -95,6 +96,7 @@ export function DayPane({
           <SessionCard
             key={session.id}
             session={session}
+            isCached={isDateCached(day.date, day.today)}
             isOpen={day.openSessionIds.includes(session.id)}
             isSelected={session.id === selectedSessionId}
             onPress={() => onSelectSession(session)}

@@ -7,11 +7,16 @@ import { Typography } from '../../../components/text/Typography';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { createStyleHook } from '../../../hooks/useTheme';
 import { useStoreSelector } from '../../../redux/hooks';
-import { selectPendingCheckIns } from '../../../redux/selectors';
+import {
+  selectCheckInCount,
+  selectPendingCheckIns,
+} from '../../../redux/selectors';
 import type { SessionSummary } from '../../../types/api';
 
 interface SessionCardProps {
   session: SessionSummary;
+  /** The snapshot holds the session, so its count can follow the kiosk's. */
+  isCached: boolean;
   isOpen: boolean;
   /** The session fills the second pane. */
   isSelected: boolean;
@@ -21,6 +26,7 @@ interface SessionCardProps {
 
 export function SessionCard({
   session,
+  isCached,
   isOpen,
   isSelected,
   onPress,
@@ -29,9 +35,10 @@ export function SessionCard({
   const { t } = useTranslation();
   const { formatTimeRange } = useFormatters();
   const styles = useStyles();
-  const count = useStoreSelector(
-    state =>
-      session.checkInCount + selectPendingCheckIns(state, session.id).length,
+  const count = useStoreSelector(state =>
+    isCached
+      ? selectCheckInCount(state, session.id)
+      : session.checkInCount + selectPendingCheckIns(state, session.id).length,
   );
   const time = formatTimeRange(session.startTime, session.endTime);
 

@@ -4,6 +4,7 @@ import { useScheduleState } from '../../../hooks/useScheduleState';
 import { useGymId, useStoreSelector } from '../../../redux/hooks';
 import {
   selectPendingCheckIns,
+  selectPendingOperations,
   selectSnapshotSessions,
 } from '../../../redux/selectors';
 import { useListSessionCheckInsQuery } from '../../../services/api/staff-api.generated';
@@ -47,12 +48,16 @@ export function useSessionCheckIns({
   const pendingCheckIns = useStoreSelector(state =>
     selectPendingCheckIns(state, sessionId),
   );
+  const pendingOperations = useStoreSelector(selectPendingOperations);
+  const undoneIds = pendingOperations
+    .filter(({ type }) => type === 'undo')
+    .map(({ checkInId }) => checkInId);
 
   const isLoaded = currentData !== undefined || isDateCached(date, today);
   const savedEntries: CheckInEntry[] =
     currentData?.checkIns ?? cachedSession?.checkIns ?? [];
   const [removedEntries, savedActiveEntries] = partition(
-    savedEntries,
+    savedEntries.filter(({ id }) => !undoneIds.includes(id)),
     entry => entry.status === 'removed',
   );
   const savedStudentIds = new Set(
