@@ -152,7 +152,13 @@ const useStyles = createStyleHook(colors => ({
   },
   monthLabel: { flexShrink: 1 },
   today: { paddingHorizontal: SPACING.sm },
-  days: { flexDirection: 'row' },
+  // In a narrow pane, the days extend into the gutter to keep their touch targets.
+  days: {
+    width: '100%',
+    minWidth: DAYS_PER_PAGE * MIN_TOUCH_TARGET,
+    alignSelf: 'center',
+    flexDirection: 'row',
+  },
   day: {
     flex: 1,
     alignItems: 'center',
