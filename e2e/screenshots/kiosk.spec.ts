@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import sortBy from 'lodash/sortBy';
 import { ADULT_BELTS } from '../../dev/sample-gym/belts';
 import {
   expect,
@@ -19,13 +20,14 @@ async function openConfirmation(page: Page, name: string) {
 
 test('kiosk home', async ({ page, sampleGym, clock, capture }) => {
   const { students, sessions } = await sampleGym.getSnapshot();
-  const session = sessions.find(({ title }) => title === 'Adults BJJ');
-  const checkedInIds =
-    session?.checkIns.map(({ studentId }) => studentId) ?? [];
-  const student = students.find(
-    ({ id, displayName, active }) =>
-      active && displayName.startsWith('A') && !checkedInIds.includes(id),
+  const session = sessions.find(({ title }) => title === 'Adults BJJ')!;
+  const [student, ...otherStudents] = sortBy(students, 'displayName').filter(
+    ({ id, active }) =>
+      active && !session.checkIns.some(({ studentId }) => studentId === id),
   );
+  for (const index of [1, 4, 7, 14, 17]) {
+    await sampleGym.addCheckIn(otherStudents[index].id, session.id);
+  }
   await signIn(page, sampleGym.owner);
   await expect(page.getByTestId('student-tile').first()).toBeVisible();
   await clock.pause();
@@ -43,7 +45,7 @@ test('kiosk home', async ({ page, sampleGym, clock, capture }) => {
   await capture('kiosk-no-match');
 
   await goOffline(page);
-  await openConfirmation(page, student!.displayName);
+  await openConfirmation(page, student.displayName);
   await capture('kiosk-confirmation-syncing');
   await page.getByTestId('confirmation').tap();
   await capture('kiosk-undo-offline');

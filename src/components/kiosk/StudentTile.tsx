@@ -135,7 +135,7 @@ export const StudentTile = memo(function StudentTileContent({
 const useStyles = createStyleHook(colors => ({
   tile: {
     paddingHorizontal: TILE_PADDING,
-    paddingVertical: 13,
+    paddingVertical: SPACING.md,
     borderRadius: RADIUS.tile,
     backgroundColor: colors.surface,
   },

@@ -48,7 +48,11 @@ export function StudentSearchBar({
         }
       >
         <SearchField
-          label={t('students.search', { count: lists[filter].length })}
+          label={
+            lists[filter].length > 0
+              ? t('students.search', { count: lists[filter].length })
+              : t('students.searchWithoutCount')
+          }
           value={query}
           onChangeText={onChangeQuery}
         />
