@@ -265,3 +265,16 @@ describe('a snapshot with an older revision', () => {
     expect(kiosk.isCheckedIn(ERIN)).toBe(true);
   });
 });
+
+it('refreshes as soon as a retry succeeds', async () => {
+  const kiosk = await startKiosk();
+  kiosk.network.isOffline = true;
+  kiosk.checkIn(ERIN);
+  await advanceTime();
+  kiosk.server.addCheckIn({ studentId: JOAO.id, sessionId: SESSION_ID });
+  kiosk.network.isOffline = false;
+
+  await advanceTime(2000);
+
+  expect(kiosk.isCheckedIn(JOAO)).toBe(true);
+});

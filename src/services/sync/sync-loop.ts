@@ -59,8 +59,16 @@ export function createSyncLoop(steps: SyncSteps): SyncLoop {
     failureCount += 1;
     retryTimer = setTimeout(() => {
       retryTimer = undefined;
-      void sendOperations();
+      void retryOperations();
     }, getRetryDelayMs(failureCount));
+  }
+
+  /** A retry that succeeds ends an outage, during which the snapshot has aged. */
+  async function retryOperations(): Promise<void> {
+    await sendOperations();
+    if (failureCount === 0) {
+      await refreshSnapshot();
+    }
   }
 
   const sendOperations = serializeTask('Sending operations', async () => {
