@@ -26,7 +26,7 @@ test('kiosk home', async ({ page, sampleGym, clock, capture }) => {
       active && !session.checkIns.some(({ studentId }) => studentId === id),
   );
   for (const index of [1, 4, 7, 14, 17]) {
-    await sampleGym.addCheckIn(otherStudents[index].id, session.id);
+    await sampleGym.addCheckIn(otherStudents[index]!.id, session.id);
   }
   await signIn(page, sampleGym.owner);
   await expect(page.getByTestId('student-tile').first()).toBeVisible();
@@ -45,7 +45,7 @@ test('kiosk home', async ({ page, sampleGym, clock, capture }) => {
   await capture('kiosk-no-match');
 
   await goOffline(page);
-  await openConfirmation(page, student.displayName);
+  await openConfirmation(page, student!.displayName);
   await capture('kiosk-confirmation-syncing');
   await page.getByTestId('confirmation').tap();
   await capture('kiosk-undo-offline');
